@@ -1,0 +1,4 @@
+import { CREATE_ARCHIVE } from "./001_createArchive";
+
+/** `PRAGMA user_version` counts the applied ones. A released migration never changes: append one. */
+export const MIGRATIONS: readonly string[] = [CREATE_ARCHIVE];

@@ -1,0 +1,49 @@
+export interface KeyValueStorage {
+	getItem(key: string): string | null;
+	setItem(key: string, value: string): void;
+	removeItem(key: string): void;
+}
+
+export interface DocumentPicker {
+	/** Resolves to a URI for `FileStorage.importFile`, or null when the user cancels. */
+	pickDocument(): Promise<string | null>;
+}
+
+export interface TemporaryFiles {
+	/** Deletes the copy that the camera or a picker left in the app's container. Other URIs are left alone. */
+	deleteFile(uri: string): Promise<void>;
+}
+
+export interface SharedFile {
+	/** Must be in the cache directory: Android shares nothing else. */
+	uri: string;
+	fileName: string;
+	mimeType: string;
+}
+
+export interface ShareSheet {
+	/** "shared" means that the user chose a target; it does not prove that the target saved the files. */
+	shareFiles(files: readonly SharedFile[]): Promise<"shared" | "cancelled">;
+}
+
+export interface Clipboard {
+	copyText(text: string): Promise<void>;
+}
+
+export interface Network {
+	isOffline(): Promise<boolean>;
+}
+
+export interface Toast {
+	showMessage(message: string): void;
+}
+
+export type HapticEffect = "light" | "medium" | "selection" | "success";
+
+export interface Haptics {
+	playEffect(effect: HapticEffect): void;
+}
+
+export interface SystemSettings {
+	openAppSettings(): Promise<void>;
+}
