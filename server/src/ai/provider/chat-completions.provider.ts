@@ -1,0 +1,81 @@
+import OpenAI, { RateLimitError } from 'openai';
+import { z } from 'zod';
+import type { ProviderConfig } from '../../config/environment';
+import { ApiError } from '../../http/api-error';
+import type { BoardRequest } from '../ai.dto';
+import type { AiProvider } from './ai.provider';
+import { createMessages, type Prompt, SUMMARY_PROMPT, TODOS_PROMPT } from './prompts';
+
+const choiceSchema = z.object({
+  finish_reason: z.string().nullish(),
+  message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
+});
+
+/** The SDK does not validate response bodies. */
+const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
+
+/** Calls any server that implements the Chat Completions protocol with structured output. */
+export class ChatCompletionsProvider implements AiProvider {
+  private readonly client: OpenAI;
+
+  constructor(private readonly config: ProviderConfig) {
+    this.client = new OpenAI({
+      baseURL: config.AI_BASE_URL,
+      apiKey: config.AI_API_KEY,
+      // The app retries; a retry here would be a billed call that the budget does not count.
+      maxRetries: 0,
+      // Overrides OPENAI_LOG, whose debug level prints request bodies.
+      logLevel: 'off',
+      // The retention declaration covers AI_BASE_URL only, not a redirect's target.
+      fetchOptions: { redirect: 'manual' },
+    });
+  }
+
+  async createSummary(board: BoardRequest, signal: AbortSignal): Promise<string> {
+    const completion = await this.requestCompletion(SUMMARY_PROMPT, board, signal);
+    return parseCompletion(completion, SUMMARY_PROMPT).summary;
+  }
+
+  async extractTodos(board: BoardRequest, signal: AbortSignal): Promise<string[]> {
+    const completion = await this.requestCompletion(TODOS_PROMPT, board, signal);
+    return parseCompletion(completion, TODOS_PROMPT).todos;
+  }
+
+  private async requestCompletion(
+    prompt: Prompt<unknown>,
+    board: BoardRequest,
+    signal: AbortSignal,
+  ): Promise<unknown> {
+    try {
+      return await this.client.chat.completions.create(
+        {
+          model: this.config.AI_MODEL,
+          messages: createMessages(prompt.instructions, board),
+          response_format: prompt.responseFormat,
+          store: false,
+          [this.config.AI_TOKEN_LIMIT_PARAMETER]: this.config.AI_MAX_OUTPUT_TOKENS,
+        },
+        { signal },
+      );
+    } catch (cause) {
+      if (cause instanceof RateLimitError) throw new ApiError('provider_rate_limited', { cause });
+      if (cause instanceof SyntaxError) throw new ApiError('provider_unparsable', { cause });
+      throw new ApiError('provider_failed', { cause });
+    }
+  }
+}
+
+function parseCompletion<Output>(completion: unknown, prompt: Prompt<Output>): Output {
+  const choice = completionSchema.safeParse(completion).data?.choices[0];
+  if (!choice) throw new ApiError('provider_unparsable');
+  if (choice.message.refusal || choice.finish_reason === 'content_filter') {
+    throw new ApiError('provider_refused');
+  }
+  if (choice.finish_reason === 'length') throw new ApiError('provider_truncated');
+
+  try {
+    return prompt.outputSchema.parse(JSON.parse(choice.message.content ?? ''));
+  } catch (cause) {
+    throw new ApiError('provider_unparsable', { cause });
+  }
+}
