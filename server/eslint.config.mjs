@@ -4,7 +4,7 @@ import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 export default defineConfig(
-  { ignores: ['dist', 'eslint.config.mjs'] },
+  { ignores: ['dist', '**/*.{cjs,mjs}'] },
   eslint.configs.recommended,
   typescript.configs.recommendedTypeChecked,
   prettier,

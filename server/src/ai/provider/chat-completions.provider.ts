@@ -32,49 +32,53 @@ export class ChatCompletionsProvider implements AiProvider {
   }
 
   async createSummary(board: BoardRequest, signal: AbortSignal): Promise<string> {
-    const completion = await this.requestCompletion(SUMMARY_PROMPT, board, signal);
-    return parseCompletion(completion, SUMMARY_PROMPT).summary;
+    const responseText = await this.requestCompletion(SUMMARY_PROMPT, board, signal);
+    return parseCompletion(responseText, SUMMARY_PROMPT).summary;
   }
 
   async extractTodos(board: BoardRequest, signal: AbortSignal): Promise<string[]> {
-    const completion = await this.requestCompletion(TODOS_PROMPT, board, signal);
-    return parseCompletion(completion, TODOS_PROMPT).todos;
+    const responseText = await this.requestCompletion(TODOS_PROMPT, board, signal);
+    return parseCompletion(responseText, TODOS_PROMPT).todos;
   }
 
   private async requestCompletion(
     prompt: Prompt<unknown>,
     board: BoardRequest,
     signal: AbortSignal,
-  ): Promise<unknown> {
+  ): Promise<string> {
     try {
-      return await this.client.chat.completions.create(
-        {
-          model: this.config.AI_MODEL,
-          messages: createMessages(prompt.instructions, board),
-          response_format: prompt.responseFormat,
-          store: false,
-          [this.config.AI_TOKEN_LIMIT_PARAMETER]: this.config.AI_MAX_OUTPUT_TOKENS,
-        },
-        { signal },
-      );
+      const response = await this.client.chat.completions
+        .create(
+          {
+            model: this.config.AI_MODEL,
+            messages: createMessages(prompt.instructions, board),
+            response_format: prompt.responseFormat,
+            store: false,
+            [this.config.AI_TOKEN_LIMIT_PARAMETER]: this.config.AI_MAX_OUTPUT_TOKENS,
+          },
+          { signal },
+        )
+        .asResponse();
+      return await response.text();
     } catch (cause) {
       if (cause instanceof RateLimitError) throw new ApiError('provider_rate_limited', { cause });
-      if (cause instanceof SyntaxError) throw new ApiError('provider_unparsable', { cause });
       throw new ApiError('provider_failed', { cause });
     }
   }
 }
 
-function parseCompletion<Output>(completion: unknown, prompt: Prompt<Output>): Output {
-  const choice = completionSchema.safeParse(completion).data?.choices[0];
-  if (!choice) throw new ApiError('provider_unparsable');
+function parseCompletion<Output>(responseText: string, prompt: Prompt<Output>): Output {
+  const [choice] = parseJson(responseText, completionSchema).choices;
   if (choice.message.refusal || choice.finish_reason === 'content_filter') {
     throw new ApiError('provider_refused');
   }
   if (choice.finish_reason === 'length') throw new ApiError('provider_truncated');
+  return parseJson(choice.message.content ?? '', prompt.outputSchema);
+}
 
+function parseJson<Value>(json: string, schema: z.ZodType<Value>): Value {
   try {
-    return prompt.outputSchema.parse(JSON.parse(choice.message.content ?? ''));
+    return schema.parse(JSON.parse(json));
   } catch (cause) {
     throw new ApiError('provider_unparsable', { cause });
   }
