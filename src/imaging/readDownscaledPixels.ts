@@ -18,7 +18,7 @@ export function readDownscaledPixels(
 		canvas.clear(Skia.Color("white"));
 		// Not drawImageRect: its strict source constraint disables mipmaps, and the result aliases.
 		canvas.scale(width / photo.width(), height / photo.height());
-		canvas.drawImageOptions(photo, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+		canvas.drawImageOptions(photo, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
 		const pixels = canvas.readPixels(0, 0, {
 			width,
 			height,
