@@ -14,11 +14,14 @@ async function captureProviderBody(board = BOARD, environment = {}) {
 }
 
 describe('the provider request', () => {
-  it('goes to the configured address with the configured key', async () => {
+  it('posts JSON to the configured address with the configured key', async () => {
     await captureProviderBody();
     expect(context.provider.lastRequest?.request).toMatchObject({
       url: '/v1/chat/completions',
-      headers: { authorization: `Bearer ${context.provider.environment.AI_API_KEY}` },
+      headers: {
+        'content-type': 'application/json',
+        authorization: `Bearer ${context.provider.environment.AI_API_KEY}`,
+      },
     });
   });
 

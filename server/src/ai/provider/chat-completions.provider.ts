@@ -1,4 +1,5 @@
 import OpenAI, { RateLimitError } from 'openai';
+import type { ChatCompletionCreateParamsNonStreaming } from 'openai/resources';
 import { z } from 'zod';
 import type { ProviderConfig } from '../../config/environment';
 import { ApiError } from '../../http/api-error';
@@ -47,23 +48,31 @@ export class ChatCompletionsProvider implements AiProvider {
     signal: AbortSignal,
   ): Promise<string> {
     try {
-      const response = await this.client.chat.completions
-        .create(
-          {
-            model: this.config.AI_MODEL,
-            messages: createMessages(prompt.instructions, board),
-            response_format: prompt.responseFormat,
-            store: false,
-            [this.config.AI_TOKEN_LIMIT_PARAMETER]: this.config.AI_MAX_OUTPUT_TOKENS,
-          },
-          { signal },
-        )
+      // chat.completions.create would retain the image in two more strings until the reply arrives,
+      // one of them at two bytes a character if the text is not Latin-1.
+      const response = await this.client
+        .post('/chat/completions', {
+          body: this.encodeRequestBody(prompt, board),
+          headers: { 'Content-Type': 'application/json' },
+          signal,
+        })
         .asResponse();
       return await response.text();
     } catch (cause) {
       if (cause instanceof RateLimitError) throw new ApiError('provider_rate_limited', { cause });
       throw new ApiError('provider_failed', { cause });
     }
+  }
+
+  private encodeRequestBody(prompt: Prompt<unknown>, board: BoardRequest): Buffer {
+    const parameters: ChatCompletionCreateParamsNonStreaming = {
+      model: this.config.AI_MODEL,
+      messages: createMessages(prompt.instructions, board),
+      response_format: prompt.responseFormat,
+      store: false,
+      [this.config.AI_TOKEN_LIMIT_PARAMETER]: this.config.AI_MAX_OUTPUT_TOKENS,
+    };
+    return Buffer.from(JSON.stringify(parameters));
   }
 }
 
