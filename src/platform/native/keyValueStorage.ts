@@ -1,0 +1,11 @@
+import { createMMKV } from "react-native-mmkv";
+import type { KeyValueStorage } from "../system";
+
+export function createKeyValueStorage(): KeyValueStorage {
+	const storage = createMMKV();
+	return {
+		getItem: (key) => storage.getString(key) ?? null,
+		setItem: (key, value) => storage.set(key, value),
+		removeItem: (key) => void storage.remove(key),
+	};
+}
