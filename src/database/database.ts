@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { StorageFullError } from "@/domain/errors";
 import type { SqlConnection, SqlValue } from "@/platform/sqlConnection";
+import { refreshSearchIndex } from "./search/refreshSearchIndex";
 
 /** What a repository function needs to read: the `Database` or an open `Transaction`. */
 export interface SqlReader {
@@ -16,6 +17,7 @@ export interface Database extends SqlReader {
 	/**
 	 * Commits when `work` resolves and rolls back when it rejects. Other callers wait meanwhile,
 	 * so `work` must use its `transaction` argument: a call on the `Database` would deadlock.
+	 * The search index follows whatever `work` wrote, in the same transaction.
 	 */
 	runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
 	/** Calls `listener` after each commit, until the returned function is called. */
@@ -56,7 +58,11 @@ export function createDatabase(connection: SqlConnection): Database {
 		query: (sql, parameters) => mutex.runExclusive(() => transaction.query(sql, parameters)),
 		async runTransaction(work) {
 			const result = await mutex.runExclusive(() =>
-				runAtomically(connection, () => work(transaction)),
+				runAtomically(connection, async () => {
+					const workResult = await work(transaction);
+					await refreshSearchIndex(transaction);
+					return workResult;
+				}),
 			);
 			for (const listener of commitListeners) listener();
 			return result;

@@ -2,11 +2,16 @@ import type { SqlConnection } from "@/platform/sqlConnection";
 import { createDatabase, type Database, runAtomically } from "./database";
 import { MIGRATIONS } from "./migrations";
 
-/** `synchronous = FULL` makes each commit survive a power cut, which WAL's default does not. */
+/**
+ * `synchronous = FULL` makes each commit survive a power cut, which WAL's default does not.
+ * `secure_delete` overwrites deleted text. `recursive_triggers` makes REPLACE fire delete triggers.
+ */
 const CONNECTION_PRAGMAS = `
 	PRAGMA journal_mode = WAL;
 	PRAGMA synchronous = FULL;
 	PRAGMA foreign_keys = ON;
+	PRAGMA secure_delete = ON;
+	PRAGMA recursive_triggers = ON;
 	PRAGMA busy_timeout = 5000;
 `;
 

@@ -1,4 +1,5 @@
 import { CREATE_ARCHIVE } from "./001_createArchive";
+import { CREATE_SEARCH_INDEX } from "./002_createSearchIndex";
 
 /** `PRAGMA user_version` counts the applied ones. A released migration never changes: append one. */
-export const MIGRATIONS: readonly string[] = [CREATE_ARCHIVE];
+export const MIGRATIONS: readonly string[] = [CREATE_ARCHIVE, CREATE_SEARCH_INDEX];
