@@ -44,6 +44,10 @@ export interface Haptics {
 	playEffect(effect: HapticEffect): void;
 }
 
+export type Appearance = "system" | "light" | "dark";
+
 export interface SystemSettings {
 	openAppSettings(): Promise<void>;
+	/** Makes the keyboard, the share sheet and the pickers follow the app's appearance. */
+	setAppearance(appearance: Appearance): void;
 }

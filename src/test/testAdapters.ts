@@ -86,7 +86,7 @@ export function createTestAdapters(runtime: NodeRuntime = nodeRuntime): TestAdap
 		network: { isOffline: async () => false },
 		toast: { showMessage: (message) => void adapters.toastMessages.push(message) },
 		haptics: { playEffect: () => {} },
-		systemSettings: { openAppSettings: async () => {} },
+		systemSettings: { openAppSettings: async () => {}, setAppearance: () => {} },
 	};
 	return adapters;
 }

@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function RestoreFlow(_props: { onClose: () => void }): ReactElement | null {
+	return null;
+}

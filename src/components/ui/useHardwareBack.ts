@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** While `isEnabled`, Android's Back calls `onBack` instead of navigating. The newest caller wins. */
+export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+	const handleBack = useEffectEvent(() => {
+		onBack();
+		return true;
+	});
+
+	useEffect(() => {
+		if (!isEnabled || Platform.OS !== "android") return;
+		const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBack());
+		return () => subscription.remove();
+	}, [isEnabled]);
+}
