@@ -1,1 +1,39 @@
-export const ai = {};
+export const ai = {
+	privacyNote:
+		"The image text and image are sent for processing, are not kept, and are not used for training.",
+	turnOnTitle: "Turn on AI?",
+	turnOnSubtitle: "Summaries and to-dos are off until you turn them on.",
+	turnOffHint:
+		"Only the scan you choose is sent, and only when you ask. You can turn AI off in Settings.",
+	turnOn: "Turn on",
+	notNow: "Not now",
+	offlineTitle: "Needs a connection",
+	offlineMessage: "Nothing was sent.",
+	failedTitle: "Couldn't process, try again",
+	failedMessage: "Nothing was changed.",
+	summary: {
+		label: "Summary",
+		request: "Summarise",
+		working: "Summarising…",
+		copy: "Copy summary",
+	},
+	todos: {
+		label: "To-dos",
+		request: "Extract to-dos",
+		working: "Looking for to-dos…",
+		copy: "Copy to-dos",
+	},
+	workingMessage: "This can take a moment.",
+	todoProgress: "To-dos · {{doneCount}} of {{todoCount}} done",
+	noTodosTitle: "No to-dos found",
+	noTodosMessage: "Nothing on this board reads like a task.",
+	todosDeletedTitle: "No to-dos left",
+	todosDeletedMessage: "Extract to-dos to make a new list.",
+	replaceTodosTitle: "Replace your to-dos?",
+	replaceTodosMessage: "A new list replaces this one, along with your ticks and edits.",
+	replace: "Replace",
+	todo: "To-do",
+	editTodo: "Edit to-do",
+	editOrDeleteTodo: "Edit or delete {{text}}",
+	deleteTodo: "Delete to-do",
+} as const;
