@@ -1,5 +1,6 @@
 import path from "node:path";
 import { defineConfig, type PlaywrightTestConfig } from "@playwright/test";
+import { EXPO_ENVIRONMENT } from "./dev/scripts/expoEnvironment";
 import { chromiumLaunchOptions } from "./e2e/support/chromium";
 import { API_URL, PREVIEW_URL } from "./e2e/support/serverUrls";
 
@@ -13,7 +14,7 @@ const SERVERS: PlaywrightTestConfig["webServer"] = [
 		name: "preview",
 		command: `npm run export -w dev && npm run serve -w dev -- --port ${new URL(PREVIEW_URL).port}`,
 		url: PREVIEW_URL,
-		env: { EXPO_NO_TELEMETRY: "1" },
+		env: EXPO_ENVIRONMENT,
 		timeout: 300_000,
 	},
 	{

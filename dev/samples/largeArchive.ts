@@ -1,17 +1,24 @@
+import { generateEntryTexts } from "./generateEntryTexts";
 import { SAMPLE_ARCHIVE } from "./sampleArchive";
 import type { SampleArchive } from "./sampleBoard";
+import { GENERATED_CATEGORY_NAMES } from "./vocabulary";
 
 const ENTRY_COUNT = 10_000;
 const ENTRIES_PER_DAY = 8;
 
-/** Its boards reuse the sample boards' drawings, so that only those are drawn and stored. */
+/** Each entry has its own text, but shows one of the sample boards, so that only those are drawn. */
 export function createLargeArchive(): SampleArchive {
-	const { categoryNames, boards } = SAMPLE_ARCHIVE;
-	return {
-		categoryNames,
-		boards: Array.from({ length: ENTRY_COUNT }, (_, index) => ({
-			...boards[index % boards.length],
+	const boards = generateEntryTexts(ENTRY_COUNT).map((entryText, index) => {
+		const { lines, isPortrait } = SAMPLE_ARCHIVE.boards[index % SAMPLE_ARCHIVE.boards.length];
+		return {
+			title: entryText.title,
 			ageInDays: index / ENTRIES_PER_DAY,
-		})),
-	};
+			category: entryText.categoryName ?? undefined,
+			tags: entryText.tagNames,
+			ocrText: entryText.ocrText,
+			lines,
+			isPortrait,
+		};
+	});
+	return { categoryNames: GENERATED_CATEGORY_NAMES, boards };
 }

@@ -1,7 +1,6 @@
+import { IMAGE_HEADER_LENGTH, mayHaveTransparency } from "@/platform/native/imageHeader";
 import type { PhotoDecoder } from "@/platform/photos";
 import { createCanvasContext, encodeCanvas, fetchBlob, readBlobBytes } from "./browserBlobs";
-
-const JPEG_SIGNATURE = [0xff, 0xd8];
 
 /** Chromium's decoders apply EXIF orientation, as the phone's do. They cannot read HEIC. */
 export const canvasPhotoDecoder: PhotoDecoder = {
@@ -15,9 +14,9 @@ export const canvasPhotoDecoder: PhotoDecoder = {
 		context.drawImage(bitmap, 0, 0, width, height);
 		bitmap.close();
 
-		const header = await readBlobBytes(source.slice(0, JPEG_SIGNATURE.length));
-		const isJpeg = JPEG_SIGNATURE.every((byte, index) => header[index] === byte);
-		const encoded = await encodeCanvas(context.canvas, isJpeg ? "image/jpeg" : "image/png", 0.95);
+		const header = await readBlobBytes(source.slice(0, IMAGE_HEADER_LENGTH));
+		const mimeType = mayHaveTransparency(header) ? "image/png" : "image/jpeg";
+		const encoded = await encodeCanvas(context.canvas, mimeType, 0.95);
 		return { bytes: await readBlobBytes(encoded), width, height };
 	},
 };

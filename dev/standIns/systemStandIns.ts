@@ -26,4 +26,5 @@ export const downloadShareSheet: ShareSheet = {
 
 export const pageSystemSettings: SystemSettings = {
 	openAppSettings: async () => pageToast.showMessage("A phone opens its settings here"),
+	setAppearance: () => {},
 };

@@ -1,0 +1,14 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import type { SqlConnection } from "../sqlConnection";
+
+export async function openSqlConnection(): Promise<SqlConnection> {
+	const database = await openDatabaseAsync("wipeproof.db", {
+		// Finalizing on close frees FTS5's own statements twice (expo/expo#38168).
+		finalizeUnusedStatementsBeforeClosing: false,
+	});
+	return {
+		execute: (sql) => database.execAsync(sql),
+		query: (sql, parameters) => database.getAllAsync(sql, [...parameters]),
+		close: () => database.closeAsync(),
+	};
+}
