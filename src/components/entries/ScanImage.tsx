@@ -65,6 +65,8 @@ export function ScanImage({
 						contentFit="fill"
 						// The default disk cache would keep a copy of a deleted scan.
 						cachePolicy="memory"
+						// The full image can be zoomed, so it must not be decoded at the view's size.
+						allowDownscaling={!imagePath}
 						recyclingKey={entry.id}
 						accessibilityLabel=""
 						onError={() => setFailedPath(path)}

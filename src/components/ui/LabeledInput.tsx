@@ -9,6 +9,7 @@ interface LabeledInputProps extends Omit<TextInputProps, "onFocus" | "onBlur"> {
 	label: string;
 	errorMessage?: string | null;
 	accessory?: ReactNode;
+	onFocusChange?: (isFocused: boolean) => void;
 }
 
 export function LabeledInput({
@@ -16,17 +17,24 @@ export function LabeledInput({
 	errorMessage,
 	accessory,
 	style,
+	onFocusChange,
 	...props
 }: LabeledInputProps): ReactElement {
 	const [isFocused, setIsFocused] = useState(false);
+
+	function handleFocusChange(hasFocus: boolean): void {
+		setIsFocused(hasFocus);
+		onFocusChange?.(hasFocus);
+	}
+
 	return (
 		<Section label={label} accessory={accessory}>
 			<FieldFrame isFocused={isFocused} errorMessage={errorMessage}>
 				<TextInput
 					{...props}
 					aria-label={label}
-					onFocus={() => setIsFocused(true)}
-					onBlur={() => setIsFocused(false)}
+					onFocus={() => handleFocusChange(true)}
+					onBlur={() => handleFocusChange(false)}
 					style={[styles.input, props.multiline && styles.multiline, style]}
 				/>
 			</FieldFrame>
