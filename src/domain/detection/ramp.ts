@@ -1,0 +1,4 @@
+/** 0 at `zeroAt`, 1 at `oneAt`, linear between them and constant beyond. */
+export function getRampValue(value: number, zeroAt: number, oneAt: number): number {
+	return Math.max(0, Math.min(1, (value - zeroAt) / (oneAt - zeroAt)));
+}

@@ -1,0 +1,63 @@
+import type { Quad, Size } from "@/domain/geometry/quad";
+import type { CandidateQuad } from "./candidateQuads";
+import type { CellGrid } from "./cellGrid";
+import { scoreCompleteness } from "./completenessScore";
+import { toCropCorners } from "./cropCorners";
+import { type SurfaceBoundary, scoreEnclosure } from "./enclosureScore";
+import { scoreInterior } from "./interiorScore";
+import { scorePose } from "./poseScore";
+
+/** What the earlier stages found in the image. */
+export interface Scene {
+	readonly size: Size;
+	readonly grid: CellGrid;
+	readonly boundaries: readonly SurfaceBoundary[];
+}
+
+interface ScoredBoard {
+	readonly corners: Quad;
+	readonly score: number;
+	/** The score from which this board is reported. */
+	readonly requiredScore: number;
+}
+
+/** Below this, a crop is more often wrong than right. */
+const MIN_WRITTEN_SCORE = 0.3;
+/** Doors, tiles and windows are blank quads too, so a blank board needs a clearer outline. */
+const MIN_BLANK_SCORE = 0.48;
+/** Added for each side that is out of frame, since fewer lines meet by chance more easily. */
+const BORDER_SCORE_MARGIN = 0.03;
+
+/** Multiplies the scores, cheapest first. Returns null as soon as the product cannot exceed `bestScore`. */
+function scoreCandidate(
+	candidate: CandidateQuad,
+	scene: Scene,
+	bestScore: number,
+): ScoredBoard | null {
+	let score = candidate.outlineScore * scorePose(candidate, scene.size);
+	if (score <= bestScore) return null;
+	score *= scoreEnclosure(candidate, scene.boundaries);
+	if (score <= bestScore) return null;
+	const { surfaceScore, writingScore } = scoreInterior(scene.grid, candidate.corners);
+	score *= surfaceScore;
+	if (score <= bestScore) return null;
+	const corners = toCropCorners(candidate.corners, scene.size);
+	score *= scoreCompleteness(scene.grid, corners);
+	if (score <= bestScore) return null;
+	const requiredScore =
+		MIN_BLANK_SCORE +
+		(MIN_WRITTEN_SCORE - MIN_BLANK_SCORE) * writingScore +
+		BORDER_SCORE_MARGIN * candidate.borderCount;
+	return { corners, score, requiredScore };
+}
+
+/** Returns the best of `candidates`, given by descending `outlineScore`, or null if it is doubtful. */
+export function selectBoard(candidates: readonly CandidateQuad[], scene: Scene): Quad | null {
+	let best: ScoredBoard | null = null;
+	for (const candidate of candidates) {
+		const bestScore: number = best?.score ?? MIN_WRITTEN_SCORE;
+		if (candidate.outlineScore <= bestScore) break;
+		best = scoreCandidate(candidate, scene, bestScore) ?? best;
+	}
+	return best && best.score >= best.requiredScore ? best.corners : null;
+}
