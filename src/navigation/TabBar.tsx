@@ -18,9 +18,11 @@ type TabName = keyof typeof TAB_ICONS;
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
 	const { t } = useTranslation();
 	const styles = useThemedStyles(themedStyles);
-	const isSelecting = useArchiveView((view) => view.selectedIds !== null);
-	// Archive's selection bar takes this position.
-	if (isSelecting) return null;
+	const isSelectingOrSearching = useArchiveView(
+		(view) => view.selectedIds !== null || view.searchText !== null,
+	);
+	// The selection bar or the keyboard takes this position.
+	if (isSelectingOrSearching && state.routes[state.index].name === "Archive") return null;
 
 	function openTab({ key, name }: { key: string; name: string }): void {
 		navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });

@@ -36,6 +36,13 @@ export const TEXT_VARIANTS = {
 		letterSpacing: 0.88,
 		textTransform: "uppercase",
 	},
+	metadata: {
+		fontFamily: MONO,
+		fontSize: 11,
+		lineHeight: 15,
+		letterSpacing: 0.3,
+		textTransform: "uppercase",
+	},
 	mono: { fontFamily: MONO, fontSize: 11, lineHeight: 15 },
 	monoLarge: { fontFamily: MONO, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
@@ -50,4 +57,5 @@ export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
 	screenTitle: 1.3,
 	heading: 1.5,
 	barLabel: 1.2,
+	metadata: 1.4,
 };

@@ -26,10 +26,12 @@ const MAX_SUGGESTION_COUNT = 5;
 interface TagInputProps {
 	/** Before saving, check it with `validateTagDraft` and finish it with `commitTypedTag`. */
 	value: TagDraft;
+	/** Why saving failed. A problem with the typed text takes precedence. */
+	errorMessage?: string | null;
 	onChange: (value: TagDraft) => void;
 }
 
-export function TagInput({ value, onChange }: TagInputProps): ReactElement {
+export function TagInput({ value, errorMessage, onChange }: TagInputProps): ReactElement {
 	const { t } = useTranslation();
 	const [isFocused, setIsFocused] = useState(false);
 	const { tagNames, typedText } = value;
@@ -50,7 +52,7 @@ export function TagInput({ value, onChange }: TagInputProps): ReactElement {
 		>
 			<FieldFrame
 				isFocused={isFocused}
-				errorMessage={errorCode && t(`validation.${errorCode}`)}
+				errorMessage={errorCode ? t(`validation.${errorCode}`) : errorMessage}
 				style={styles.frame}
 			>
 				{tagNames.map((name) => (

@@ -1,7 +1,46 @@
-import type { StaticScreenProps } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { RestoreFlow } from "@/components/backup/RestoreFlow";
 import { Screen } from "@/components/ui/Screen";
+import { parseSearchTerms } from "@/domain/search/parseSearchTerms";
+import { useArchiveView } from "@/stores/appContext";
+import { useEntryCount } from "@/stores/archiveQueries";
+import { ArchiveGrid } from "./components/ArchiveGrid";
+import { ArchiveHeader } from "./components/ArchiveHeader";
+import { EmptyArchive } from "./components/EmptyArchive";
+import { RecentActivity } from "./components/RecentActivity";
+import { SearchResults } from "./components/SearchResults";
+import { useFilterPruning } from "./hooks/useFilterPruning";
+import { SelectionBar } from "./selection/SelectionBar";
+import { SelectionHeader } from "./selection/SelectionHeader";
 
-export function ArchiveScreen(_props: StaticScreenProps<undefined>): ReactElement {
-	return <Screen />;
+export function ArchiveScreen(): ReactElement {
+	const isEmpty = useEntryCount() === 0;
+	const selectedIds = useArchiveView((view) => view.selectedIds);
+	const [isRestoring, setIsRestoring] = useState(false);
+	useFilterPruning();
+
+	return (
+		<Screen>
+			{isEmpty ? (
+				<EmptyArchive onRestore={() => setIsRestoring(true)} />
+			) : (
+				<>
+					{selectedIds ? <SelectionHeader selectedIds={selectedIds} /> : <ArchiveHeader />}
+					<ArchiveContent />
+					{selectedIds && <SelectionBar selectedIds={selectedIds} />}
+				</>
+			)}
+			{isRestoring && <RestoreFlow onClose={() => setIsRestoring(false)} />}
+		</Screen>
+	);
+}
+
+function ArchiveContent(): ReactElement {
+	const isSearching = useArchiveView((view) => view.searchText !== null);
+	const hasSearchTerms = useArchiveView(
+		(view) => parseSearchTerms(view.searchText ?? "").length > 0,
+	);
+	const monthKey = useArchiveView((view) => view.monthCursor?.recencyKey);
+	if (!isSearching) return <ArchiveGrid key={monthKey} />;
+	return hasSearchTerms ? <SearchResults /> : <RecentActivity />;
 }

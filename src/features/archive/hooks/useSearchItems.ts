@@ -1,0 +1,55 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import type { ArchiveQuery } from "@/domain/archiveQuery";
+import { useServices } from "@/stores/appContext";
+import { ARCHIVE_KEY } from "@/stores/queryClient";
+import {
+	createSearchItems,
+	FIRST_EXACT_REQUEST,
+	readResultPage,
+	type SearchItem,
+} from "../searchPages";
+
+interface SearchItems {
+	/** Undefined until the first search completes. The previous items stay while the next loads. */
+	items: SearchItem[] | undefined;
+	exactCount: number | undefined;
+	loadNextPage(): void;
+}
+
+export function useSearchItems(query: ArchiveQuery): SearchItems {
+	const { search } = useServices();
+	const { data, isFetching, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
+		queryKey: [ARCHIVE_KEY, "search", query],
+		queryFn: ({ pageParam }) => readResultPage(search, query, pageParam),
+		initialPageParam: FIRST_EXACT_REQUEST,
+		getNextPageParam: (page) => page.nextRequest,
+		placeholderData: keepPreviousData,
+		gcTime: 0,
+	});
+	const lastPage = data?.pages.at(-1);
+	const hasMoreExactMatches = lastPage?.nextRequest?.kind === "exact";
+	const areCloseMatchesNext = lastPage?.kind === "exact" && !hasMoreExactMatches;
+
+	// Counting reads every match, so it waits for the first page and runs only when that is not all.
+	const { data: totalCount } = useQuery({
+		queryKey: [ARCHIVE_KEY, "searchCount", query],
+		queryFn: () => search.countExactMatches(query),
+		enabled: hasMoreExactMatches && !isPlaceholderData,
+		placeholderData: keepPreviousData,
+		gcTime: 0,
+	});
+	const loadedCount = data?.pages
+		.filter(({ kind }) => kind === "exact")
+		.reduce((total, { results }) => total + results.length, 0);
+
+	useEffect(() => {
+		if (areCloseMatchesNext && !isFetching) fetchNextPage();
+	}, [areCloseMatchesNext, isFetching, fetchNextPage]);
+
+	return {
+		items: data && createSearchItems(data.pages),
+		exactCount: hasMoreExactMatches ? totalCount : loadedCount,
+		loadNextPage: () => fetchNextPage({ cancelRefetch: false }),
+	};
+}
