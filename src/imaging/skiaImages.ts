@@ -1,0 +1,79 @@
+import type { SkCanvas, SkImage, SkSurface } from "@shopify/react-native-skia";
+import type { Size } from "@/domain/geometry/quad";
+import { JPEG_QUALITY } from "@/domain/limits";
+import type { PixelImage } from "@/domain/pixelImage";
+import type { Graphics } from "@/platform/graphics";
+
+/** Registers `resource` for disposal at the end of its scope, and returns it. */
+export type TrackResource = <Resource extends { dispose(): void }>(resource: Resource) => Resource;
+
+/** Skia's memory is outside the JavaScript heap, so the garbage collector frees it too late. */
+export function withDisposal<Result>(work: (track: TrackResource) => Result): Result {
+	const resources: { dispose(): void }[] = [];
+	try {
+		return work((resource) => {
+			resources.push(resource);
+			return resource;
+		});
+	} finally {
+		for (const resource of resources.reverse()) resource.dispose();
+	}
+}
+
+export function getImageSize(image: SkImage): Size {
+	return { width: image.width(), height: image.height() };
+}
+
+/** Decoding is lazy, and Skia repeats it for each draw of a large image: draw the result once. */
+export function decodeImage({ Skia }: Graphics, bytes: Uint8Array): SkImage {
+	return withDisposal((track) => {
+		const image = Skia.Image.MakeImageFromEncoded(track(Skia.Data.fromBytes(bytes)));
+		if (!image) throw new Error(`Skia could not decode an image of ${bytes.length} bytes`);
+		return image;
+	});
+}
+
+export function createImageFromPixels(
+	{ Skia, AlphaType, ColorType }: Graphics,
+	{ width, height, pixels }: PixelImage,
+): SkImage {
+	const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+	return withDisposal((track) => {
+		const image = Skia.Image.MakeImage(info, track(Skia.Data.fromBytes(pixels)), width * 4);
+		if (!image) throw new Error(`Skia could not create a ${width} x ${height} image`);
+		return image;
+	});
+}
+
+type DrawCallback = (canvas: SkCanvas) => void;
+
+function drawOnWhite({ Skia }: Graphics, surface: SkSurface, draw: DrawCallback): SkImage {
+	const canvas = surface.getCanvas();
+	canvas.clear(Skia.Color("white"));
+	draw(canvas);
+	surface.flush();
+	return surface.makeImageSnapshot();
+}
+
+/** Runs `draw` on a white canvas, on the CPU. */
+export function drawImage(graphics: Graphics, size: Size, draw: DrawCallback): SkImage {
+	const surface = graphics.Skia.Surface.Make(size.width, size.height);
+	if (!surface) throw new Error(`Skia could not allocate a ${size.width} x ${size.height} surface`);
+	return withDisposal((track) => drawOnWhite(graphics, track(surface), draw));
+}
+
+/** Like `drawImage`, on the GPU when it can allocate the surface. The result is in CPU memory. */
+export function drawImageOnGpu(graphics: Graphics, size: Size, draw: DrawCallback): SkImage {
+	const surface = graphics.Skia.Surface.MakeOffscreen(size.width, size.height);
+	if (!surface) return drawImage(graphics, size, draw);
+	return withDisposal((track) => {
+		const image = track(drawOnWhite(graphics, track(surface), draw)).makeNonTextureImage();
+		if (!image) throw new Error(`Skia could not read a ${size.width} x ${size.height} texture`);
+		return image;
+	});
+}
+
+/** The file has no metadata. */
+export function encodeJpeg({ ImageFormat }: Graphics, image: SkImage): Uint8Array {
+	return image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+}
