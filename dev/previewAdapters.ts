@@ -26,6 +26,7 @@ export async function createPreviewAdapters(options: PreviewOptions): Promise<De
 	return {
 		appVersion: "1.0.0",
 		apiUrl: options.apiUrl,
+		isHttpAllowed: true,
 		openSqlConnection: openPersistentSqlConnection,
 		documentFiles: await openBrowserFileStorage("documents", availableBytes),
 		cacheFiles: await openBrowserFileStorage("cache", availableBytes),

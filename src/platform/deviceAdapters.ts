@@ -22,6 +22,8 @@ export interface DeviceAdapters {
 	appVersion: string;
 	/** The AI server's base URL. */
 	apiUrl: string;
+	/** True only in development. Otherwise nothing is sent unless `apiUrl` is HTTPS. */
+	isHttpAllowed: boolean;
 	openSqlConnection(): Promise<SqlConnection>;
 	documentFiles: FileStorage;
 	cacheFiles: FileStorage;

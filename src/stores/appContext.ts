@@ -40,8 +40,13 @@ export function useAdapters(): DeviceAdapters {
 	return useRequiredContext(AppEnvironmentContext).adapters;
 }
 
+/** For work that outlives its screen and must read the settings as they are then. */
+export function useSettingsStore(): StoreApi<SettingsState> {
+	return useRequiredContext(AppEnvironmentContext).settingsStore;
+}
+
 export function useSettings<Value>(select: (state: SettingsState) => Value): Value {
-	return useStore(useRequiredContext(AppEnvironmentContext).settingsStore, select);
+	return useStore(useSettingsStore(), select);
 }
 
 export function useRecents<Value>(select: (state: RecentsState) => Value): Value {

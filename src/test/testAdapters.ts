@@ -38,6 +38,7 @@ export function createTestAdapters(runtime: NodeRuntime = nodeRuntime): TestAdap
 	const adapters: TestAdapters = {
 		appVersion: "1.0.0",
 		apiUrl: "",
+		isHttpAllowed: true,
 		graphics,
 		readUri,
 		sharedFiles: [],

@@ -22,6 +22,7 @@ export function createPhoneAdapters(): DeviceAdapters {
 	return {
 		appVersion: Constants.expoConfig?.version ?? "",
 		apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "",
+		isHttpAllowed: __DEV__,
 		openSqlConnection,
 		documentFiles: createFileStorage(Paths.document),
 		cacheFiles: createFileStorage(Paths.cache),
