@@ -25,6 +25,8 @@ export interface ImageStore {
 	 * Afterwards it deletes those that no row refers to, and the files of rows that `work` removed.
 	 */
 	withReservedPaths<Result>(paths: readonly string[], work: () => Promise<Result>): Promise<Result>;
+	/** Runs `work`, during which the files of deleted or changed entries stay on disk. */
+	withRetainedFiles<Result>(work: () => Promise<Result>): Promise<Result>;
 	/** Deletes the files of deleted entries. */
 	deleteReleasedFiles(): Promise<void>;
 	/** Also deletes the files of interrupted writes, so it must finish before any write starts. */
@@ -32,10 +34,12 @@ export interface ImageStore {
 }
 
 export function createImageStore(database: Database, documentFiles: FileStorage): ImageStore {
+	let retainCount = 0;
+
 	async function deleteFiles(isAbandoned: (reservedPath: string) => boolean): Promise<void> {
 		try {
 			const paths = (await listUnreferencedFiles(database))
-				.filter(({ path, state }) => state === "released" || isAbandoned(path))
+				.filter(({ path, state }) => (state === "released" ? retainCount === 0 : isAbandoned(path)))
 				.map(({ path }) => path);
 			if (paths.length === 0) return;
 			for (const path of paths) await documentFiles.deletePath(path);
@@ -53,6 +57,15 @@ export function createImageStore(database: Database, documentFiles: FileStorage)
 			} finally {
 				const ownPaths = new Set(paths);
 				await deleteFiles((path) => ownPaths.has(path));
+			}
+		},
+		async withRetainedFiles(work) {
+			retainCount++;
+			try {
+				return await work();
+			} finally {
+				retainCount--;
+				await deleteFiles(() => false);
 			}
 		},
 		deleteReleasedFiles: () => deleteFiles(() => false),

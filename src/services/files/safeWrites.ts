@@ -15,14 +15,14 @@ export async function requireFreeSpace(storage: FileStorage, byteCount: number):
  * Runs `write`, which needs `byteCount` bytes. The file system has no error code for a full disk,
  * so free space is checked before the write and again after a failure.
  */
-export async function writeWithinFreeSpace(
+export async function writeWithinFreeSpace<Result>(
 	storage: FileStorage,
 	byteCount: number,
-	write: () => Promise<void>,
-): Promise<void> {
+	write: () => Promise<Result>,
+): Promise<Result> {
 	await requireFreeSpace(storage, byteCount);
 	try {
-		await write();
+		return await write();
 	} catch (error) {
 		await requireFreeSpace(storage, byteCount);
 		throw error;

@@ -1,0 +1,47 @@
+import { Zip, type ZipInputFile } from "fflate";
+import type { FileWriter } from "@/platform/fileStorage";
+import { computeCrc32, sumLengths } from "./checksum";
+import type { Task } from "./task";
+
+export interface ZipWriter {
+	/** Stores the concatenated `chunks` uncompressed. */
+	addFile(name: string, chunks: readonly Uint8Array[]): Promise<{ size: number; crc32: number }>;
+	/** Writes the central directory and resolves to the size of the zip. */
+	finish(): Promise<number>;
+}
+
+export function createZipWriter(output: FileWriter, task: Task): ZipWriter {
+	const pendingChunks: Uint8Array[] = [];
+	let byteCount = 0;
+	const zip = new Zip((error, chunk) => {
+		if (error) throw error;
+		pendingChunks.push(chunk);
+	});
+
+	async function flushChunks(): Promise<void> {
+		for (const chunk of pendingChunks.splice(0)) {
+			await output.write(chunk);
+			byteCount += chunk.length;
+		}
+	}
+
+	return {
+		async addFile(name, chunks) {
+			const size = sumLengths(chunks);
+			const crc32 = await computeCrc32(chunks, task);
+			// Unlike ZipPassThrough, a plain ZipInputFile takes the checksum that the manifest also needs.
+			const file: ZipInputFile = { filename: name, compression: 0, size, crc: crc32 };
+			zip.add(file);
+			for (const [index, chunk] of chunks.entries()) {
+				file.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, index === chunks.length - 1);
+			}
+			await flushChunks();
+			return { size, crc32 };
+		},
+		async finish() {
+			zip.end();
+			await flushChunks();
+			return byteCount;
+		},
+	};
+}
