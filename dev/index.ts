@@ -9,7 +9,7 @@ function showPhoneFrame(): void {
 	frame.className = "phone-frame";
 	frame.title = "Wipeproof";
 	frame.src = location.href;
-	document.getElementById("root")?.append(frame);
+	document.getElementById("root")?.replaceChildren(frame);
 }
 
 /** The Skia package reads CanvasKit when it is imported, so the app is imported afterwards. */

@@ -8,8 +8,8 @@ import { EXPO_ENVIRONMENT } from "../dev/scripts/expoEnvironment";
 const ROOT = path.join(__dirname, "..");
 const TRANSPORT = "com.google.android.datatransport.runtime";
 
-let projectDirectory;
-let manifest;
+let projectDirectory: string;
+let manifest: AndroidConfig.Manifest.AndroidManifest["manifest"];
 
 function readGeneratedFile(file) {
 	return readFileSync(path.join(projectDirectory, file), "utf8");

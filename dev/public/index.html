@@ -22,6 +22,10 @@
 			textarea {
 				outline: none;
 			}
+			.loading {
+				margin: auto;
+				font: 15px system-ui, sans-serif;
+			}
 			.phone-frame {
 				width: 390px;
 				height: min(844px, 100% - 32px);
@@ -49,6 +53,6 @@
 		<script src="/vendor/sqlite3.js"></script>
 	</head>
 	<body>
-		<div id="root"></div>
+		<div id="root"><p class="loading">Preparing the preview…</p></div>
 	</body>
 </html>

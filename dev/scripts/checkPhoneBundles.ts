@@ -14,7 +14,7 @@ function exportBundles(outputDirectory: string): void {
 	if (process.platform === "linux" && process.arch !== "x64") options.push("--no-bytecode");
 	execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export", ...options], {
 		env: { ...process.env, ...EXPO_ENVIRONMENT },
-		stdio: ["ignore", "ignore", "inherit"],
+		stdio: "inherit",
 	});
 }
 
