@@ -2,8 +2,8 @@ import type { Quad, Size } from "@/domain/geometry/quad";
 import type { CandidateQuad } from "./candidateQuads";
 import type { CellGrid } from "./cellGrid";
 import { scoreCompleteness } from "./completenessScore";
-import { toCropCorners } from "./cropCorners";
 import { type SurfaceBoundary, scoreEnclosure } from "./enclosureScore";
+import { fitCornersToImage } from "./fitCornersToImage";
 import { scoreInterior } from "./interiorScore";
 import { scorePose } from "./poseScore";
 
@@ -41,7 +41,8 @@ function scoreCandidate(
 	const { surfaceScore, writingScore } = scoreInterior(scene.grid, candidate.corners);
 	score *= surfaceScore;
 	if (score <= bestScore) return null;
-	const corners = toCropCorners(candidate.corners, scene.size);
+	const corners = fitCornersToImage(candidate.corners, scene.size);
+	if (!corners) return null;
 	score *= scoreCompleteness(scene.grid, corners);
 	if (score <= bestScore) return null;
 	const requiredScore =
