@@ -1,12 +1,123 @@
+import { v4 as createUuid } from "uuid";
+import { type ExportFormat, exceedsLimit, FILE_TYPES } from "@/domain/export/exportFormats";
+import { createFileNamer } from "@/domain/export/fileNames";
+import type { DocumentLabels } from "@/domain/export/note";
+import type { SharedFile } from "@/platform/system";
 import type { EntryService } from "../entries/entryService";
 import type { ServiceContext } from "../serviceContext";
+import type { ExportJob, ExportSummary } from "./exportJob";
+import { writeImages } from "./writeImages";
+import { writeMarkdown, writePlainText } from "./writeNotes";
+import { writePdf } from "./writePdf";
+import { writeStreamedFile } from "./writeStreamedFile";
+
+const EXPORT_DIRECTORY = "exports";
+/** On Android the receiving app may still be reading a file after the share sheet has closed. */
+const RETENTION_MS = 15 * 60_000;
+/** How long the work may hold the JavaScript thread before touches and progress get a turn. */
+const TIME_SLICE_MS = 40;
+
+const WRITER_BY_FORMAT: Record<ExportFormat, (job: ExportJob) => Promise<ExportSummary>> = {
+	pdf: writePdf,
+	jpeg: writeImages,
+	text: writePlainText,
+	markdown: writeMarkdown,
+};
+
+export interface ExportRequest {
+	format: ExportFormat;
+	/** In the order of the output. At least one, and no more than `MAX_ENTRY_COUNTS` allows. */
+	entryIds: readonly string[];
+	labels: DocumentLabels;
+	signal?: AbortSignal;
+	/** Receives the number of finished entries, which may be fractional. */
+	onProgress?: (completedCount: number) => void;
+}
+
+export type ExportResult = ({ status: "shared" } & ExportSummary) | { status: "cancelled" };
+
 export interface ExportService {
+	/** Writes the files to the cache and opens the share sheet. A failure leaves no file behind. */
+	shareEntries(request: ExportRequest): Promise<ExportResult>;
+	/** For start-up, when no receiving app is reading the files any more. */
 	deleteExportedFiles(): Promise<void>;
 }
 
+function createProgressReporter({
+	signal,
+	onProgress,
+}: ExportRequest): ExportJob["reportProgress"] {
+	let sliceStartTime = 0;
+	return async (completedCount) => {
+		if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
+			onProgress?.(completedCount);
+			await new Promise((resolve) => setTimeout(resolve, 0));
+			sliceStartTime = Date.now();
+		}
+		if (signal?.aborted) throw new Error("The export's signal was aborted");
+	};
+}
+
 export function createExportService(
-	_context: ServiceContext,
-	_entries: EntryService,
+	context: ServiceContext,
+	entryService: EntryService,
 ): ExportService {
-	return { deleteExportedFiles: async () => {} };
+	const { adapters } = context;
+	const closedAtByDirectory = new Map<string, number>();
+
+	async function deleteExpiredDirectories(): Promise<void> {
+		for (const [directory, closedAt] of closedAtByDirectory) {
+			if (Date.now() - closedAt < RETENTION_MS) continue;
+			closedAtByDirectory.delete(directory);
+			await adapters.cacheFiles.deletePath(directory);
+		}
+	}
+
+	async function writeAndShare(request: ExportRequest, directory: string): Promise<ExportResult> {
+		const { format, entryIds, labels } = request;
+		const { extension, mimeType } = FILE_TYPES[format];
+		const createFileName = createFileNamer(extension, labels.fallbackFileName);
+		const reportProgress = createProgressReporter(request);
+		const files: SharedFile[] = [];
+
+		const summary = await WRITER_BY_FORMAT[format]({
+			...context,
+			entryService,
+			entryIds,
+			labels,
+			reportProgress,
+			async createFile(title, minByteCount, writeContent) {
+				const fileName = createFileName(title);
+				const path = `${directory}/${fileName}`;
+				await writeStreamedFile(adapters.cacheFiles, path, minByteCount, writeContent);
+				files.push({ uri: adapters.cacheFiles.getUri(path), fileName, mimeType });
+			},
+		});
+		await reportProgress(entryIds.length);
+		request.onProgress?.(entryIds.length);
+
+		const status = await adapters.shareSheet.shareFiles(files);
+		closedAtByDirectory.set(directory, Date.now());
+		return status === "shared" ? { status, ...summary } : { status };
+	}
+
+	return {
+		async shareEntries(request) {
+			const entryCount = request.entryIds.length;
+			if (entryCount === 0 || exceedsLimit(request.format, entryCount)) {
+				throw new RangeError(`Format "${request.format}" cannot hold ${entryCount} entryIds`);
+			}
+			await deleteExpiredDirectories();
+			// A directory for each export keeps equal file names apart.
+			const directory = `${EXPORT_DIRECTORY}/${createUuid()}`;
+			try {
+				return await writeAndShare(request, directory);
+			} catch (error) {
+				await adapters.cacheFiles.deletePath(directory);
+				if (request.signal?.aborted) return { status: "cancelled" };
+				throw error;
+			}
+		},
+		deleteExportedFiles: () => adapters.cacheFiles.deletePath(EXPORT_DIRECTORY),
+	};
 }

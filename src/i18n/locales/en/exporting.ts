@@ -1,1 +1,66 @@
-export const exporting = {};
+export const exporting = {
+	formats: {
+		pdf: {
+			name_one: "PDF",
+			name_other: "PDF",
+			hint_one: "Image and text, searchable",
+			hint_other: "One page per scan, searchable",
+		},
+		jpeg: {
+			name_one: "Image",
+			name_other: "Images",
+			hint_one: "JPEG, full size",
+			hint_other: "JPEG, full size",
+		},
+		text: {
+			name_one: "Plain text",
+			name_other: "Plain text",
+			hint_one: "Title, tags and recognised text",
+			hint_other: "Titles, tags and text in one file",
+		},
+		markdown: {
+			name_one: "Markdown",
+			name_other: "Markdown",
+			hint_one: "For your notes app",
+			hint_other: "One file for your notes app",
+		},
+	},
+	progress: "Scan {{number, number}} of {{total, number}}",
+	ready: "Ready to share",
+	overLimit: {
+		pdf: {
+			title: "Over {{limit}} pages",
+			hint: "Over {{limit}} pages, so {{partCount}} PDFs",
+			message: "A PDF holds up to {{limit}} scans, so these go into {{partCount}} PDFs.",
+		},
+		jpeg: {
+			title: "Over {{limit}} images",
+			hint: "Over {{limit}} images, so {{partCount}} parts",
+			message: "You can share {{limit}} images at a time, so these go in {{partCount}} parts.",
+		},
+	},
+	parts: "Parts · {{sharedCount}} of {{partCount}} shared",
+	part: "Part {{number}}",
+	partRange_one: "Scan {{first, number}}",
+	partRange_other: "Scans {{first, number}}–{{last, number}}",
+	partShared: "Shared",
+	exportPart: "Export part {{number}}",
+	chooseFormat: "Choose another format",
+	failed: "Couldn't export",
+	failedMessage: "Nothing was shared, and your scans haven't changed.",
+	noSpaceMessage: "Free some space on your phone, then try again.",
+	noImagesMessage: "There is no image to share. You can still export the text.",
+	missingImages_one: "Exported without {{count}} missing image",
+	missingImages_other: "Exported without {{count}} missing images",
+	document: {
+		collectionTitle: "Wipeproof scans {{date}}",
+		partTitle: "{{title}} part {{number}}",
+		fallbackFileName: "Scan",
+		date: "Date",
+		category: "Category",
+		tags: "Tags",
+		summary: "Summary",
+		todos: "To-dos",
+		noText: "This scan has no recognised text.",
+	},
+} as const;
