@@ -1,4 +1,5 @@
 import { v4 as createUuid } from "uuid";
+import { insertAiResult, insertTodo } from "@/database/aiResultRepository";
 import type { Transaction } from "@/database/database";
 import type { Entry } from "@/domain/models";
 import type { SampleBoard } from "./sampleBoard";
@@ -8,18 +9,25 @@ export async function insertSampleAiResults(
 	entry: Entry,
 	{ summary, todos }: SampleBoard,
 ): Promise<void> {
-	const sql = "INSERT INTO ai_results VALUES (?, ?, ?, ?, 0, ?)";
-	if (summary)
-		await transaction.run(sql, [createUuid(), entry.id, "summary", summary, entry.createdAt]);
-	if (!todos) return;
-	const id = createUuid();
-	await transaction.run(sql, [id, entry.id, "todos", null, entry.createdAt]);
-	for (const [position, text] of todos.entries()) {
-		await transaction.run("INSERT INTO todos VALUES (?, ?, ?, 0, ?)", [
-			createUuid(),
-			id,
-			text,
-			position,
-		]);
+	const result = { entryId: entry.id, edited: false, createdAt: entry.createdAt };
+	if (summary) {
+		await insertAiResult(transaction, {
+			...result,
+			id: createUuid(),
+			kind: "summary",
+			summaryText: summary,
+		});
+	}
+	if (todos) {
+		const aiResultId = createUuid();
+		await insertAiResult(transaction, {
+			...result,
+			id: aiResultId,
+			kind: "todos",
+			summaryText: null,
+		});
+		for (const [position, text] of todos.entries()) {
+			await insertTodo(transaction, { id: createUuid(), aiResultId, text, done: false, position });
+		}
 	}
 }

@@ -45,7 +45,7 @@ const { commands, result } = concurrently(
 			raw: true,
 		},
 	],
-	{ prefixColors: "auto" },
+	{ prefixColors: "auto", successCondition: "command-phone" },
 );
 
 const [server, preview, phone] = commands;
