@@ -20,3 +20,8 @@ export function formatMonth(timestamp: number): string {
 export function formatDateTime(timestamp: number): string {
 	return format(timestamp, "EEE d MMM yyyy · HH:mm");
 }
+
+/** "9 Jan · 18:42". */
+export function formatShortDateTime(timestamp: number): string {
+	return `${formatShortDate(timestamp)} · ${format(timestamp, "HH:mm")}`;
+}

@@ -24,7 +24,7 @@ export function getImageSize(image: SkImage): Size {
 	return { width: image.width(), height: image.height() };
 }
 
-/** Decoding is lazy, and Skia repeats it for each draw of a large image: draw the result once. */
+/** Decoding is lazy, and Skia repeats it for each draw of a large image. */
 export function decodeImage({ Skia }: Graphics, bytes: Uint8Array): SkImage {
 	return withDisposal((track) => {
 		const image = Skia.Image.MakeImageFromEncoded(track(Skia.Data.fromBytes(bytes)));
@@ -43,6 +43,14 @@ export function createImageFromPixels(
 		if (!image) throw new Error(`Skia could not create a ${width} x ${height} image`);
 		return image;
 	});
+}
+
+/** Reads a texture back from the GPU, or decodes a lazy image once for several draws. */
+export function copyToRaster(image: SkImage): SkImage {
+	const rasterImage = image.makeNonTextureImage();
+	if (!rasterImage)
+		throw new Error(`Skia could not read a ${image.width()} x ${image.height()} image`);
+	return rasterImage;
 }
 
 type DrawCallback = (canvas: SkCanvas) => void;
@@ -66,11 +74,7 @@ export function drawImage(graphics: Graphics, size: Size, draw: DrawCallback): S
 export function drawImageOnGpu(graphics: Graphics, size: Size, draw: DrawCallback): SkImage {
 	const surface = graphics.Skia.Surface.MakeOffscreen(size.width, size.height);
 	if (!surface) return drawImage(graphics, size, draw);
-	return withDisposal((track) => {
-		const image = track(drawOnWhite(graphics, track(surface), draw)).makeNonTextureImage();
-		if (!image) throw new Error(`Skia could not read a ${size.width} x ${size.height} texture`);
-		return image;
-	});
+	return withDisposal((track) => copyToRaster(track(drawOnWhite(graphics, track(surface), draw))));
 }
 
 /** The file has no metadata. */

@@ -48,6 +48,16 @@ export const BOARD_COLORS = {
 	highlight: "rgba(255, 208, 20, 0.42)",
 };
 
+/** What is drawn around and over the camera's picture and a photo, which can be any colour. */
+export const CAMERA_COLORS = {
+	background: "#0B0B0D",
+	foreground: "#FFFFFF",
+	shade: "rgba(0, 0, 0, 0.42)",
+	pill: "rgba(11, 11, 13, 0.78)",
+	cropOutline: "#6F8DFF",
+	handleHalo: "rgba(111, 141, 255, 0.38)",
+};
+
 export type ColorScheme = "light" | "dark";
 
 export interface Theme {
