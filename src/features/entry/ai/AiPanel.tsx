@@ -1,5 +1,67 @@
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
-import type { EntryDetail } from "@/domain/models";
-export function AiPanel(_props: { entry: EntryDetail }): ReactElement | null {
-	return null;
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { AI_RESULT_KINDS, type AiResultKind } from "@/domain/models";
+import { AiConsentSheet } from "./AiConsentSheet";
+import { AiRequestNotice } from "./AiRequestNotice";
+import { SummarySection } from "./SummarySection";
+import { TodoSection } from "./TodoSection";
+import { useAiPanel } from "./useAiPanel";
+
+const ICON_BY_KIND = { summary: Sparkles, todos: ListChecks };
+
+export function AiPanel({ entryId }: { entryId: string }): ReactElement | null {
+	const { t } = useTranslation();
+	const { isLoading, results, requests, isAskingConsent, requestResult, answerConsent } =
+		useAiPanel(entryId);
+	if (isLoading) return null;
+
+	function hasSection(kind: AiResultKind): boolean {
+		return results[kind] !== undefined || requests[kind].isPending || requests[kind].error !== null;
+	}
+
+	function renderNotice(kind: AiResultKind): ReactElement {
+		return (
+			<AiRequestNotice kind={kind} request={requests[kind]} onRetry={() => requestResult(kind)} />
+		);
+	}
+
+	return (
+		<>
+			{hasSection("todos") && (
+				<TodoSection result={results.todos} isReplacing={requests.todos.isPending}>
+					{renderNotice("todos")}
+				</TodoSection>
+			)}
+			{hasSection("summary") && (
+				<SummarySection summaryText={results.summary?.summaryText ?? null}>
+					{renderNotice("summary")}
+				</SummarySection>
+			)}
+			<View style={styles.buttons}>
+				{AI_RESULT_KINDS.map((kind) => (
+					<Button
+						key={kind}
+						label={t(`ai.${kind}.request`)}
+						variant="secondary"
+						icon={ICON_BY_KIND[kind]}
+						disabled={requests[kind].isPending}
+						onPress={() => requestResult(kind)}
+						style={styles.button}
+					/>
+				))}
+			</View>
+			{isAskingConsent && (
+				<AiConsentSheet onTurnOn={() => answerConsent(true)} onClose={() => answerConsent(false)} />
+			)}
+		</>
+	);
 }
+
+const styles = StyleSheet.create({
+	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 10, marginTop: -8 },
+	button: { flexGrow: 1, minWidth: "48%", maxWidth: "100%" },
+});

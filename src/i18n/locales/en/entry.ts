@@ -32,6 +32,7 @@ export const entry = {
 	addText: "Add text",
 	failedTitle: "Couldn't read the text",
 	failedMessage: "The scan itself is safe.",
+	typedTextNote: "Nothing could be read from the image, so this is your own text.",
 	previous: "Previous",
 	next: "Next",
 	listPosition: "{{number, number}} of {{entryCount, number}}",
@@ -39,7 +40,6 @@ export const entry = {
 	more: "More",
 	rotate: "Rotate",
 	rotateHint: "A quarter turn clockwise",
-	rotating: "Rotating…",
 	rescanText: "Rescan text",
 	rescanHint: "Read the writing again",
 	overwriteTitle: "Replace your edited text?",
@@ -55,5 +55,4 @@ export const entry = {
 
 	zoomIn: "Zoom in",
 	zoomOut: "Zoom out",
-	zoomHint: "Pinch or double-tap to zoom",
 } as const;

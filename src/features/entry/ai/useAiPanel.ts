@@ -1,0 +1,68 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useConfirmation } from "@/components/ui/OverlayProvider";
+import type { AiResultWithTodos } from "@/database/aiResultRepository";
+import type { AiResultKind } from "@/domain/models";
+import { useServices, useSettings } from "@/stores/appContext";
+import { ARCHIVE_KEY } from "@/stores/queryClient";
+import { type AiRequest, useAiRequest } from "./useAiRequest";
+
+interface AiPanelState {
+	isLoading: boolean;
+	results: Record<AiResultKind, AiResultWithTodos | undefined>;
+	requests: Record<AiResultKind, AiRequest>;
+	isAskingConsent: boolean;
+	/** Asks first when AI is off, and when the reply would replace to-dos that the user changed. */
+	requestResult(kind: AiResultKind): void;
+	answerConsent(isGranted: boolean): void;
+}
+
+export function useAiPanel(entryId: string): AiPanelState {
+	const { t } = useTranslation();
+	const { ai } = useServices();
+	const requestConfirmation = useConfirmation();
+	const isAiEnabled = useSettings((settings) => settings.isAiEnabled);
+	const updateSettings = useSettings((settings) => settings.updateSettings);
+	const [kindAwaitingConsent, setKindAwaitingConsent] = useState<AiResultKind | null>(null);
+	const requests = {
+		summary: useAiRequest(entryId, "summary"),
+		todos: useAiRequest(entryId, "todos"),
+	};
+	const { data: storedResults, isPending: isLoading } = useQuery({
+		queryKey: [ARCHIVE_KEY, "aiResults", entryId],
+		queryFn: () => ai.listResults(entryId),
+	});
+	const results = {
+		summary: storedResults?.find(({ kind }) => kind === "summary"),
+		todos: storedResults?.find(({ kind }) => kind === "todos"),
+	};
+
+	async function confirmAndSend(kind: AiResultKind): Promise<void> {
+		const result = results[kind];
+		if (result?.edited && result.todos.length > 0) {
+			const isConfirmed = await requestConfirmation({
+				title: t("ai.replaceTodosTitle"),
+				message: t("ai.replaceTodosMessage"),
+				confirmLabel: t("ai.replace"),
+				isDestructive: true,
+			});
+			if (!isConfirmed) return;
+		}
+		requests[kind].send();
+	}
+
+	return {
+		isLoading,
+		results,
+		requests,
+		isAskingConsent: kindAwaitingConsent !== null,
+		requestResult: isAiEnabled ? confirmAndSend : setKindAwaitingConsent,
+		answerConsent(isGranted) {
+			setKindAwaitingConsent(null);
+			if (!isGranted || !kindAwaitingConsent) return;
+			updateSettings({ isAiEnabled: true });
+			confirmAndSend(kindAwaitingConsent);
+		},
+	};
+}
