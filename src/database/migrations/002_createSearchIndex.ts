@@ -13,8 +13,9 @@ CREATE TABLE search_documents (
 CREATE VIRTUAL TABLE search_text_index USING fts5 (
 	tokens, content = '', columnsize = 0, detail = none, tokenize = ${GRAM_TOKENIZER}
 );
+-- refreshSearchIndex merges the segments itself, so that a bulk write merges them only once.
 INSERT INTO search_text_index (search_text_index, rank) 
-VALUES ('secure-delete', 1), ('usermerge', 2), ('crisismerge', 64);
+VALUES ('secure-delete', 1), ('automerge', 0), ('usermerge', 2), ('crisismerge', 64);
 
 -- Holds the ids of each entry's category and tags, not their names: a rename changes nothing here.
 CREATE VIRTUAL TABLE search_label_index USING fts5 (

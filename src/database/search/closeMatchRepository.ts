@@ -5,14 +5,18 @@ import {
 	buildMatchCondition,
 	buildTermCondition,
 	createParameterList,
+	type IndexLookup,
+	joinTermExpressions,
+	listTextOnlyTerms,
 	type MatchKey,
+	type ParameterList,
 	type ResolvedQuery,
 	type ResolvedTerm,
 } from "./matchSql";
-import type { SearchDocument } from "./textTokens";
+import { buildTermExpression, joinExpressions, type SearchDocument } from "./textTokens";
 
 /** Other statements and rendering can run between two batches. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 export interface CloseQuery extends ResolvedQuery {
 	/** The same terms without tolerance. An entry that matches them all is not a close match. */
@@ -24,6 +28,38 @@ interface Candidate extends SearchDocument {
 	termFlags: string;
 }
 
+function isTolerant({ closeMatcher }: ResolvedTerm): boolean {
+	return closeMatcher !== null;
+}
+
+/** A close match has a misreading of some term in its text, or a label that is only close. */
+function createLookup({ terms, exactTerms }: CloseQuery, titleScore: number): IndexLookup {
+	const textOnlyTerms = listTextOnlyTerms(terms);
+	const expressions = textOnlyTerms.map((term) => buildTermExpression(term, "anywhere"));
+	if (titleScore > 0) expressions.push(joinTermExpressions(terms, "title", "OR"));
+	if (textOnlyTerms.some(isTolerant)) {
+		return { textExpression: joinExpressions(expressions, "AND"), labels: [] };
+	}
+	expressions.push(joinTermExpressions(terms.filter(isTolerant), "anywhere", "OR"));
+	return {
+		textExpression: joinExpressions(expressions, "AND"),
+		labels: terms.flatMap(({ labels }, index) =>
+			labels.filter(({ token }) =>
+				exactTerms[index].labels.every((label) => label.token !== token),
+			),
+		),
+	};
+}
+
+/** False for a candidate that cannot match `term`, which keeps its text out of JavaScript. */
+function buildCandidateCondition(term: ResolvedTerm, parameters: ParameterList): string {
+	const condition = buildTermCondition(term, parameters);
+	if (!isTolerant(term)) return condition;
+	if (term.labels.length === 0) return "TRUE";
+	const expression = parameters.bind(buildTermExpression(term, "anywhere"));
+	return `(${condition} OR +candidate_key IN (SELECT rowid FROM search_text_index(${expression})))`;
+}
+
 function listCandidates(
 	reader: SqlReader,
 	query: CloseQuery,
@@ -31,12 +67,11 @@ function listCandidates(
 ): Promise<Candidate[]> {
 	const parameters = createParameterList();
 	const termFlags = query.terms.map((term) => buildTermCondition(term, parameters));
-	const exactOnlyTerms = query.terms.filter(({ closeMatcher }) => closeMatcher === null);
+	const conditions = query.terms.map((term) => buildCandidateCondition(term, parameters));
 	return reader.query(
 		`SELECT candidate_key AS recencyKey, title, body, '' || ${termFlags.join(" || ")} AS termFlags
-		FROM ${buildCandidateSource(query, titleScore > 0 ? "some" : "none", recencyKey, parameters)}
-		WHERE NOT (${buildMatchCondition(query.exactTerms, parameters)})
-			AND ${buildMatchCondition(exactOnlyTerms, parameters)}
+		FROM ${buildCandidateSource(createLookup(query, titleScore), query.filter, recencyKey, parameters)}
+		WHERE NOT (${buildMatchCondition(query.exactTerms, parameters)}) AND ${conditions.join(" AND ")}
 		ORDER BY candidate_key DESC LIMIT ${BATCH_SIZE}`,
 		parameters.values,
 	);
@@ -64,7 +99,7 @@ export async function listCloseMatches(
 	limit: number,
 ): Promise<MatchKey[]> {
 	const matches: MatchKey[] = [];
-	if (query.terms.every(({ closeMatcher }) => closeMatcher === null)) return matches;
+	if (!query.terms.some(isTolerant)) return matches;
 
 	for (const titleScore of [1, 0].filter((score) => score <= after.titleScore)) {
 		let recencyKey = titleScore === after.titleScore ? after.recencyKey : Number.MAX_SAFE_INTEGER;

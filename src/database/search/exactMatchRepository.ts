@@ -6,31 +6,15 @@ import {
 	type MatchKey,
 	type ParameterList,
 	type ResolvedQuery,
-	type TitleRequirement,
 } from "./matchSql";
-
-/** The matches whose title contains from `minScore` to `maxScore` of the terms. */
-interface ScoreBand {
-	titleRequirement: TitleRequirement;
-	minScore: number;
-	maxScore: number;
-}
-
-function listScoreBands(termCount: number): ScoreBand[] {
-	const bands: ScoreBand[] = [
-		{ titleRequirement: "all", minScore: termCount, maxScore: termCount },
-		{ titleRequirement: "some", minScore: 1, maxScore: termCount - 1 },
-		{ titleRequirement: "none", minScore: 0, maxScore: 0 },
-	];
-	return bands.filter(({ minScore, maxScore }) => minScore <= maxScore);
-}
+import { createLookup, planExactSearch, type ScoreBand } from "./planExactSearch";
 
 function buildTitleScore({ terms }: ResolvedQuery, { bind }: ParameterList): string {
 	return `(${terms.map(({ term }) => `(instr(title, ${bind(term)}) > 0)`).join(" + ")})`;
 }
 
 function buildAllMatchesSource(query: ResolvedQuery, parameters: ParameterList): string {
-	return `${buildCandidateSource(query, "none", Number.MAX_SAFE_INTEGER, parameters)}
+	return `${buildCandidateSource(createLookup(query.terms, 0), query.filter, Number.MAX_SAFE_INTEGER, parameters)}
 		WHERE ${buildMatchCondition(query.terms, parameters)}`;
 }
 
@@ -38,7 +22,7 @@ function buildAllMatchesSource(query: ResolvedQuery, parameters: ParameterList):
 function listBandMatches(
 	reader: SqlReader,
 	query: ResolvedQuery,
-	{ titleRequirement, minScore, maxScore }: ScoreBand,
+	{ minScore, maxScore, lookup }: ScoreBand,
 	after: MatchKey,
 	limit: number,
 ): Promise<MatchKey[]> {
@@ -46,14 +30,17 @@ function listBandMatches(
 	const { bind } = parameters;
 	const beforeKey = after.titleScore === minScore ? after.recencyKey : Number.MAX_SAFE_INTEGER;
 	const isSorted = minScore < maxScore;
-	const cursorCondition = isSorted
-		? `AND (titleScore, recencyKey) < (${bind(after.titleScore)}, ${bind(after.recencyKey)})`
-		: "";
+	const matchCondition = buildMatchCondition(query.terms, parameters);
+	const conditions = isSorted
+		? [
+				matchCondition,
+				`(titleScore, recencyKey) < (${bind(after.titleScore)}, ${bind(after.recencyKey)})`,
+			]
+		: [`titleScore = ${minScore}`, matchCondition];
 	return reader.query(
 		`SELECT ${buildTitleScore(query, parameters)} AS titleScore, candidate_key AS recencyKey
-		FROM ${buildCandidateSource(query, titleRequirement, beforeKey, parameters)}
-		WHERE titleScore BETWEEN ${minScore} AND ${maxScore} ${cursorCondition}
-			AND ${buildMatchCondition(titleRequirement === "all" ? [] : query.terms, parameters)}
+		FROM ${buildCandidateSource(lookup, query.filter, beforeKey, parameters)}
+		WHERE ${conditions.join(" AND ")}
 		ORDER BY ${isSorted ? "titleScore DESC," : ""} candidate_key DESC LIMIT ${limit}`,
 		parameters.values,
 	);
@@ -67,7 +54,7 @@ export async function listExactMatches(
 	limit: number,
 ): Promise<MatchKey[]> {
 	const matches: MatchKey[] = [];
-	for (const band of listScoreBands(query.terms.length)) {
+	for (const band of await planExactSearch(reader, query.terms)) {
 		if (band.minScore > after.titleScore || matches.length === limit) continue;
 		matches.push(...(await listBandMatches(reader, query, band, after, limit - matches.length)));
 	}

@@ -3,7 +3,7 @@ import type { TermMatcher } from "@/domain/search/termMatcher";
 import type { SqlValue } from "@/platform/sqlConnection";
 import type { SearchLabel } from "./labelRepository";
 import { buildFilterExpression, type LabelKind } from "./labelTokens";
-import { buildFragmentExpression, joinExpressions, type TextScope } from "./textTokens";
+import { buildTermExpression, joinExpressions, type TextScope } from "./textTokens";
 
 /** A term with the categories and tags whose names it matches. */
 export interface ResolvedTerm extends TermMatcher {
@@ -35,43 +35,37 @@ export function createParameterList(): ParameterList {
 	};
 }
 
-function buildTermExpression({ term, closeMatcher }: TermMatcher, scope: TextScope): string {
-	const fragmentSets = [[term], ...(closeMatcher?.fragmentSets ?? [])];
+/** The candidates are the entries that `textExpression` selects or that have one of `labels`. */
+export interface IndexLookup {
+	textExpression: string;
+	labels: readonly SearchLabel[];
+}
+
+export function joinTermExpressions(
+	terms: readonly TermMatcher[],
+	scope: TextScope,
+	operator: "AND" | "OR",
+): string {
 	return joinExpressions(
-		fragmentSets.map((fragments) => buildFragmentExpression(fragments, scope)),
-		"OR",
+		terms.map((term) => buildTermExpression(term, scope)),
+		operator,
 	);
 }
 
-/** How many of the terms a candidate's title must be able to contain. */
-export type TitleRequirement = "all" | "some" | "none";
+/** A term that names a label need not be in the text, so it cannot narrow a text lookup. */
+export function listTextOnlyTerms(terms: readonly ResolvedTerm[]): ResolvedTerm[] {
+	return terms.filter(({ labels }) => labels.length === 0);
+}
 
-/** The index lookups whose union contains every match. */
-function listIndexLookups(
-	terms: readonly ResolvedTerm[],
-	titleRequirement: TitleRequirement,
+/** The table-valued functions whose rowids are the candidates of `lookup`. */
+export function listIndexTables(
+	{ textExpression, labels }: IndexLookup,
 	{ bind }: ParameterList,
 ): string[] {
-	const buildExpressions = (matchers: readonly TermMatcher[], scope: TextScope): string[] =>
-		matchers.map((matcher) => buildTermExpression(matcher, scope));
-	const lookUpText = (expressions: string[]): string =>
-		`search_text_index(${bind(joinExpressions(expressions, "AND"))})`;
-
-	if (titleRequirement === "all") return [lookUpText(buildExpressions(terms, "title"))];
-
-	// A term that names a label need not be in the text, so it cannot narrow the text lookup.
-	const textOnlyTerms = terms.filter(({ labels }) => labels.length === 0);
-	const expressions = buildExpressions(textOnlyTerms, "anywhere");
-	if (titleRequirement === "some") {
-		expressions.push(joinExpressions(buildExpressions(terms, "title"), "OR"));
-	}
-	if (expressions.length > 0) return [lookUpText(expressions)];
-
-	const labelTokens = terms.flatMap(({ labels }) => labels.map(({ token }) => token));
-	return [
-		lookUpText(buildExpressions(terms, "anywhere")),
-		`search_label_index(${bind(joinExpressions(labelTokens, "OR"))})`,
-	];
+	const textTable = `search_text_index(${bind(textExpression)})`;
+	if (labels.length === 0) return [textTable];
+	const labelTokens = labels.map(({ token }) => token);
+	return [textTable, `search_label_index(${bind(joinExpressions(labelTokens, "OR"))})`];
 }
 
 /**
@@ -79,8 +73,8 @@ function listIndexLookups(
  * `title` and `body`. It yields them newest first, so a statement in that order stops at its LIMIT.
  */
 export function buildCandidateSource(
-	{ terms, filter }: ResolvedQuery,
-	titleRequirement: TitleRequirement,
+	lookup: IndexLookup,
+	filter: ArchiveFilter,
 	beforeKey: number,
 	parameters: ParameterList,
 ): string {
@@ -89,8 +83,8 @@ export function buildCandidateSource(
 	const filterCondition = isFilterActive(filter)
 		? `AND +rowid IN (SELECT rowid FROM search_label_index(${bind(buildFilterExpression(filter))}))`
 		: "";
-	const selects = listIndexLookups(terms, titleRequirement, parameters).map(
-		(lookup) => `SELECT rowid AS candidate_key FROM ${lookup}
+	const selects = listIndexTables(lookup, parameters).map(
+		(table) => `SELECT rowid AS candidate_key FROM ${table}
 			WHERE rowid < CAST(${bind(beforeKey)} AS INTEGER) ${filterCondition}`,
 	);
 	// Without a LIMIT, SQLite drops the subquery's ORDER BY and sorts the whole union.
@@ -121,5 +115,9 @@ export function buildMatchCondition(
 	terms: readonly ResolvedTerm[],
 	parameters: ParameterList,
 ): string {
-	return terms.map((term) => buildTermCondition(term, parameters)).join(" AND ") || "TRUE";
+	// A label check reads other tables, so the terms without one come first.
+	return [...terms]
+		.sort((first, second) => first.labels.length - second.labels.length)
+		.map((term) => buildTermCondition(term, parameters))
+		.join(" AND ");
 }

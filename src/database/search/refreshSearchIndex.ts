@@ -6,8 +6,17 @@ import { createDocumentTokens, type SearchDocument } from "./textTokens";
 /** Bounds the text that is in JavaScript at once: 5 million characters at the entry limit. */
 const BATCH_SIZE = 250;
 
-/** Erasing one document from the index takes about as long as adding this many. */
-const REMOVAL_COST = 30;
+/** Erasing one document in place takes about as long as rewriting the index of this many. */
+const SECURE_DELETE_COST = 200;
+
+const MERGED_PAGES_PER_WRITE = 64;
+
+interface StaleCounts {
+	textCount: number;
+	/** How many of the stale texts are in the index. */
+	removedCount: number;
+	labelCount: number;
+}
 
 /** Calls `processBatch` with the rows of `source` in ascending order, which FTS5 writes fastest. */
 async function forEachBatch(
@@ -41,29 +50,22 @@ function writeTokens(
 	);
 }
 
-async function removeStaleDocuments(transaction: Transaction, removedCount: number): Promise<void> {
-	const [{ documentCount }] = await transaction.query<{ documentCount: number }>(
-		`SELECT count(*) AS documentCount FROM (SELECT 1 FROM search_documents LIMIT ?)`,
-		[removedCount * (REMOVAL_COST + 1)],
+function runIndexCommand(
+	transaction: Transaction,
+	command: "delete-all" | "merge" | "optimize" | "secure-delete",
+	value: number | null = null,
+): Promise<void> {
+	return transaction.run(
+		`INSERT INTO search_text_index (search_text_index, rank) VALUES ('${command}', ${value})`,
 	);
-	const isRebuildFaster =
-		removedCount > 1 && documentCount - removedCount < removedCount * REMOVAL_COST;
-	if (!isRebuildFaster) {
-		await forEachBatch(
-			transaction,
-			"body FROM stale_texts CROSS JOIN search_documents USING (recency_key)",
-			(documents) => writeTokens(transaction, documents, "delete"),
-		);
-	}
-	await transaction.run("DELETE FROM search_documents WHERE recency_key IN stale_texts");
-	if (isRebuildFaster) {
-		await transaction.run(
-			"INSERT INTO search_text_index (search_text_index) VALUES ('delete-all')",
-		);
-		await forEachBatch(transaction, "body FROM search_documents", (documents) =>
-			writeTokens(transaction, documents, null),
-		);
-	}
+}
+
+function deleteStaleTokens(transaction: Transaction): Promise<void> {
+	return forEachBatch(
+		transaction,
+		"body FROM stale_texts CROSS JOIN search_documents USING (recency_key)",
+		(documents) => writeTokens(transaction, documents, "delete"),
+	);
 }
 
 async function addStaleDocuments(transaction: Transaction): Promise<void> {
@@ -80,7 +82,46 @@ async function addStaleDocuments(transaction: Transaction): Promise<void> {
 		);
 		await writeTokens(transaction, documents, null);
 	});
+}
+
+async function replaceStaleDocuments(
+	transaction: Transaction,
+	hasTokensToDelete: boolean,
+): Promise<void> {
+	if (hasTokensToDelete) await deleteStaleTokens(transaction);
+	await transaction.run("DELETE FROM search_documents WHERE recency_key IN stale_texts");
+	await addStaleDocuments(transaction);
 	await transaction.run("DELETE FROM stale_texts");
+}
+
+/** Counts no further than `limit`. */
+async function countDocuments(transaction: Transaction, limit: number): Promise<number> {
+	const [{ documentCount }] = await transaction.query<{ documentCount: number }>(
+		"SELECT count(*) AS documentCount FROM (SELECT 1 FROM search_documents LIMIT ?)",
+		[limit],
+	);
+	return documentCount;
+}
+
+/** Removed tokens are erased either way: in place by "secure-delete", or by rewriting the index. */
+async function refreshTexts(
+	transaction: Transaction,
+	{ textCount, removedCount }: StaleCounts,
+): Promise<void> {
+	const inPlaceCost = removedCount * SECURE_DELETE_COST + textCount;
+	const documentCount = await countDocuments(transaction, inPlaceCost);
+	if (documentCount >= inPlaceCost) {
+		await replaceStaleDocuments(transaction, removedCount > 0);
+		// A lookup seeks in every segment, and each transaction adds one.
+		await runIndexCommand(transaction, "merge", MERGED_PAGES_PER_WRITE);
+		return;
+	}
+	const isEveryDocumentStale = documentCount === removedCount;
+	if (isEveryDocumentStale) await runIndexCommand(transaction, "delete-all");
+	await runIndexCommand(transaction, "secure-delete", 0);
+	await replaceStaleDocuments(transaction, !isEveryDocumentStale);
+	await runIndexCommand(transaction, "optimize");
+	await runIndexCommand(transaction, "secure-delete", 1);
 }
 
 async function refreshLabels(transaction: Transaction): Promise<void> {
@@ -94,15 +135,10 @@ async function refreshLabels(transaction: Transaction): Promise<void> {
 
 /** Brings both indexes up to date with the rows that the triggers marked as stale. */
 export async function refreshSearchIndex(transaction: Transaction): Promise<void> {
-	const [stale] = await transaction.query<{
-		textCount: number;
-		removedCount: number;
-		labelCount: number;
-	}>(`
+	const [stale] = await transaction.query<StaleCounts>(`
 		SELECT count(*) AS textCount, count(search_documents.recency_key) AS removedCount,
 			(SELECT count(*) FROM stale_labels) AS labelCount
 		FROM stale_texts LEFT JOIN search_documents USING (recency_key)`);
-	if (stale.removedCount > 0) await removeStaleDocuments(transaction, stale.removedCount);
-	if (stale.textCount > 0) await addStaleDocuments(transaction);
+	if (stale.textCount > 0) await refreshTexts(transaction, stale);
 	if (stale.labelCount > 0) await refreshLabels(transaction);
 }

@@ -1,37 +1,35 @@
-import { countCodePoints } from "../text/characters";
-
 /** What recognition may have read where the query has the key. No digit stands for another. */
-const MISREADINGS: Record<string, readonly string[]> = {
-	b: ["6", "8"],
-	d: ["cl", "c1"],
-	g: ["9"],
-	i: ["l", "1", "|", "!"],
-	l: ["i", "1", "|", "!"],
-	m: ["rn"],
-	o: ["0"],
-	s: ["5", "$"],
-	u: ["v"],
-	v: ["u"],
-	w: ["vv"],
-	z: ["2"],
-	cl: ["d"],
-	rn: ["m"],
-	vv: ["w"],
-	0: ["o"],
-	1: ["l", "i", "|"],
-	2: ["z"],
-	5: ["s"],
-	6: ["b"],
-	8: ["b"],
-	9: ["g"],
+const CHARACTER_MISREADINGS: Record<string, string> = {
+	b: "68",
+	g: "9",
+	i: "l1|!",
+	l: "i1|!",
+	o: "0",
+	s: "5$",
+	u: "v",
+	v: "u",
+	z: "2",
+	0: "o",
+	1: "li|",
+	2: "z",
+	5: "s",
+	6: "b",
+	8: "b",
+	9: "g",
 };
 
-/** Must give both sides of each pair in `MISREADINGS` the same result. */
+/** The misreadings that change a word's length. */
+const DIGRAPH_MISREADINGS: Record<string, string> = {
+	d: "cl",
+	m: "rn",
+	w: "vv",
+	cl: "d",
+	rn: "m",
+	vv: "w",
+};
+
+/** Must give both sides of each pair in `CHARACTER_MISREADINGS` the same result. */
 const SKELETON_BY_CHARACTER: Record<string, string> = {
-	" ": "",
-	"'": "",
-	"-": "",
-	".": "",
 	"!": "l",
 	"|": "l",
 	$: "s",
@@ -42,46 +40,59 @@ const SKELETON_BY_CHARACTER: Record<string, string> = {
 	6: "b",
 	8: "b",
 	9: "g",
-	d: "cl",
 	i: "l",
-	m: "rn",
-	u: "v",
-	w: "vv",
+	v: "u",
 };
 
-export const TRIGRAM_LENGTH = 3;
+const FOLDED_CHARACTERS = new RegExp(`[${Object.keys(SKELETON_BY_CHARACTER).join("")}]`, "g");
+const WORD_SEPARATORS = /[ '.-]/g;
+
+/** Bounds the spellings of one word at 2 to this power. */
+const SPELLING_LENGTH = 7;
+
+/** Splits `word` into digraphs and single characters. */
+function splitIntoUnits(word: string): string[] {
+	return word.match(/cl|rn|vv|./gu) ?? [];
+}
 
 /**
- * Reduces look-alikes to one form and drops word separators. It maps each character by itself, so
- * the skeleton of a substring is a substring of the skeleton, and one index serves both searches.
+ * Reduces single-character look-alikes to one form and drops word separators. The skeleton of a
+ * substring is a substring of the skeleton, so one index serves exact and close matches.
  */
 export function createSkeleton(normalizedText: string): string {
-	let skeleton = "";
-	for (const character of normalizedText) skeleton += SKELETON_BY_CHARACTER[character] ?? character;
-	return skeleton;
+	return normalizedText
+		.replace(WORD_SEPARATORS, "")
+		.replace(FOLDED_CHARACTERS, (character) => SKELETON_BY_CHARACTER[character]);
 }
 
-/** The index can find the look-alikes of `fragment` only when this is true. */
-export function hasSkeletonTrigram(fragment: string): boolean {
-	return Math.min(...[fragment, createSkeleton(fragment)].map(countCodePoints)) >= TRIGRAM_LENGTH;
+/** The skeletons that a misreading of `word` can begin with: "mllk" and "rnllk" for "milk". */
+export function listSkeletonSpellings(word: string): string[] {
+	const units = splitIntoUnits(word).filter(createSkeleton);
+	let spellings = [""];
+	for (const unit of units.slice(0, SPELLING_LENGTH)) {
+		const readings = unit in DIGRAPH_MISREADINGS ? [unit, DIGRAPH_MISREADINGS[unit]] : [unit];
+		spellings = spellings.flatMap((spelling) => readings.map((reading) => spelling + reading));
+	}
+	return spellings.map(createSkeleton);
 }
 
-export function escapePattern(text: string): string {
-	return text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+export function hasLookAlikes(word: string): boolean {
+	return splitIntoUnits(word).some(
+		(unit) => unit in CHARACTER_MISREADINGS || unit in DIGRAPH_MISREADINGS,
+	);
 }
 
-/** A regular expression for `fragment` and its misreadings, with `gap` between the characters. */
-export function buildLookAlikePattern(fragment: string, gap = ""): string {
-	const units = fragment.match(/cl|rn|vv|./gu) ?? [];
-	return units
+function buildCharacterPattern(character: string): string {
+	return `[${character.replace(/[\\\]^-]/, "\\$&")}${CHARACTER_MISREADINGS[character] ?? ""}]`;
+}
+
+/** A regular expression for `word` and its misreadings, with `gap` between the characters. */
+export function buildLookAlikePattern(word: string, gap = ""): string {
+	return splitIntoUnits(word)
 		.map((unit) => {
-			const characters = Array.from(unit);
-			const literal =
-				characters.length > 1
-					? characters.map((character) => buildLookAlikePattern(character)).join(gap)
-					: escapePattern(unit);
-			const misreadings = MISREADINGS[unit];
-			return misreadings ? `(?:${literal}|${misreadings.map(escapePattern).join("|")})` : literal;
+			const pattern = Array.from(unit, buildCharacterPattern).join(gap);
+			if (!(unit in DIGRAPH_MISREADINGS)) return pattern;
+			return `(?:${pattern}|${Array.from(DIGRAPH_MISREADINGS[unit], buildCharacterPattern).join("")})`;
 		})
 		.join(gap);
 }
