@@ -26,7 +26,7 @@ test("grid and filters", async ({ page, openPreview, captureState }) => {
 
 	await page.getByRole("radio", { name: "Work" }).click();
 	await captureState("archive-filtered");
-	await getButton(page, "Filter by tag").click();
+	await getButton(page, "Tags").click();
 	await page.getByRole("checkbox", { name: /^#errands/ }).click();
 	await captureState("archive-tag-filter");
 	await getButton(page, "Close").click();
@@ -83,4 +83,36 @@ test("extreme content", async ({ page, openPreview, captureState }) => {
 	await getButton(page, "Cancel").click();
 	await page.getByRole("tab", { name: "Organise" }).click();
 	await captureState("organise-extreme");
+});
+
+test("missing thumbnail", async ({ page, openPreview, captureState, expectedErrors }) => {
+	expectedErrors.push(/Failed to load resource/);
+	await openPreview({
+		boardCount: 3,
+		configureAdapters: ({ documentFiles }) => {
+			const { getUri } = documentFiles;
+			let missingPath = "";
+			documentFiles.getUri = (path) => {
+				missingPath ||= path;
+				return path === missingPath ? "/missing.jpg" : getUri(path);
+			};
+		},
+	});
+	await expect(page.getByText("Image missing")).toBeVisible();
+	await captureState("archive-missing-thumbnail");
+});
+
+test("entry being recognised", async ({ page, openPreview, captureState }) => {
+	await openPreview({
+		boardCount: 3,
+		configureAdapters: ({ textRecognizer }) => {
+			textRecognizer.recognizeText = () => new Promise(() => {});
+		},
+	});
+	await getButton(page, /^Sprint plan/).click();
+	await getButton(page, /^More/).click();
+	await getButton(page, /^Rescan text/).click();
+	await getButton(page, "Back").click();
+	await expect(getButton(page, /Recognising/)).toBeVisible();
+	await captureState("archive-recognising");
 });

@@ -118,6 +118,7 @@ const themedStyles = createThemedStyles(({ shadows }) => ({
 	highlight: {
 		position: "absolute",
 		borderRadius: 2,
+		mixBlendMode: "multiply",
 		backgroundColor: BOARD_COLORS.highlight,
 		boxShadow: `0px 0px 0px 3px ${BOARD_COLORS.highlight}`,
 	},

@@ -103,7 +103,7 @@ function TagSuggestions({ value, onChange }: TagInputProps): ReactElement | null
 				<Chip
 					key={id}
 					label={`#${name}`}
-					aria-label={t("labels.addNamedTag", { name })}
+					aria-label={`${t("labels.addNamedTag", { name })}, ${t("common.scanCount", { count: entryCount })}`}
 					count={entryCount}
 					onPress={() => onChange(commitTypedTag({ ...value, typedText: name }))}
 				/>

@@ -25,7 +25,7 @@ interface ChipProps {
 /** Looks 36 pt high inside a 44 pt touch target, so rows of chips need no row gap. */
 export function Chip({
 	label,
-	"aria-label": accessibleLabel = label,
+	"aria-label": accessibleLabel,
 	role = "button",
 	isSelected = false,
 	isDashed,

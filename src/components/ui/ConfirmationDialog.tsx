@@ -42,7 +42,7 @@ export function ConfirmationDialog({
 			<AlertDialog.Portal>
 				<ColorSchemeContext value={scheme}>
 					<View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
-						<AlertDialog.Content style={dialogStyle}>
+						<AlertDialog.Content aria-modal style={dialogStyle}>
 							<AlertDialog.Title asChild>
 								<Text variant="heading" numberOfLines={4}>
 									{title}

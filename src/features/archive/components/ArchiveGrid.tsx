@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { type ReactElement, useEffect, useRef, useState } from "react";
@@ -39,6 +40,16 @@ export function ArchiveGrid(): ReactElement {
 	useEffect(() => {
 		listRef.current?.scrollToOffset({ offset: 0, animated: false });
 	}, [filter]);
+
+	// Tapping the Archive tab again returns to the newest scan, also after a month jump.
+	useScrollToTop(
+		useRef({
+			scrollToTop(): void {
+				setMonthCursor(null);
+				listRef.current?.scrollToOffset({ offset: 0, animated: true });
+			},
+		}),
+	);
 
 	function jumpToMonth({ cursor }: ArchiveMonth): void {
 		setTappedMonth(null);

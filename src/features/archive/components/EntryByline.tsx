@@ -31,7 +31,7 @@ export function EntryByline({
 			>
 				{category?.name ?? t("common.uncategorised")}
 			</Text>
-			<Text variant="metadata" color="textSecondary">{`· ${date}`}</Text>
+			<Text variant="metadata" color="textSecondary" style={styles.date}>{`· ${date}`}</Text>
 		</View>
 	);
 }
@@ -39,5 +39,6 @@ export function EntryByline({
 const themedStyles = createThemedStyles(({ colors }) => ({
 	byline: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 6 },
 	category: { flexShrink: 1 },
+	date: { flexShrink: 0 },
 	highlighted: { borderRadius: 4, backgroundColor: colors.searchHighlight },
 }));

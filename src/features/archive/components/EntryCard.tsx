@@ -21,11 +21,9 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, style, onOpen }: EntryCardProps): ReactElement {
 	const { t } = useTranslation();
-	const statusText = entry.ocrStatus === "pending" ? t("common.recognising") : undefined;
 	return (
 		<EntryCell
 			entry={entry}
-			description={statusText}
 			style={[styles.card, style]}
 			thumbnailStyle={styles.thumbnail}
 			onOpen={onOpen}
@@ -35,11 +33,11 @@ export function EntryCard({ entry, style, onOpen }: EntryCardProps): ReactElemen
 			</Text>
 			<EntryByline category={entry.category} date={formatDay(entry.createdAt)} />
 			<View style={styles.footer}>
-				{statusText ? (
+				{entry.ocrStatus === "pending" ? (
 					<>
 						<Icon icon={ScanText} size={14} color="accentText" />
 						<Text variant="captionStrong" color="accentText">
-							{statusText}
+							{t("common.recognising")}
 						</Text>
 					</>
 				) : (

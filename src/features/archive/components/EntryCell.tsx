@@ -1,12 +1,10 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { ScanImage } from "@/components/entries/ScanImage";
 import { CheckIndicator } from "@/components/ui/indicators";
 import { Touchable } from "@/components/ui/Touchable";
 import type { EntrySummary } from "@/domain/archiveQuery";
 import type { Box } from "@/domain/models";
-import { formatShortDate } from "@/i18n/formatDate";
 import { useArchiveView } from "@/stores/appContext";
 import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
 import { BOARD_COLORS, RADII } from "@/theme/tokens";
@@ -15,41 +13,32 @@ interface EntryCellProps extends PropsWithChildren {
 	entry: EntrySummary;
 	/** Words to highlight on the thumbnail. */
 	boxes?: readonly Box[];
-	/** Read by screen readers after the title. */
-	description?: string;
 	style: StyleProp<ViewStyle>;
 	thumbnailStyle?: StyleProp<ViewStyle>;
 	onOpen: (entryId: string) => void;
 }
 
-/** A thumbnail followed by `children`. It opens the entry, or toggles it in selection mode. */
+/**
+ * A thumbnail followed by `children`, whose text is also its label. It opens the entry, or toggles
+ * it in selection mode.
+ */
 export function EntryCell({
 	entry,
 	boxes,
-	description,
 	style,
 	thumbnailStyle,
 	onOpen,
 	children,
 }: EntryCellProps): ReactElement {
-	const { t } = useTranslation();
 	const styles = useThemedStyles(themedStyles);
 	// Undefined outside selection mode.
 	const isSelected = useArchiveView((view) => view.selectedIds?.has(entry.id));
 	const toggleSelection = useArchiveView((view) => view.toggleSelection);
 	const isSelecting = isSelected !== undefined;
-	const labelParts = [
-		entry.title,
-		description,
-		entry.category?.name ?? t("common.uncategorised"),
-		formatShortDate(entry.createdAt),
-		...entry.tagNames.slice(0, 2).map((name) => `#${name}`),
-	];
 
 	return (
 		<Touchable
 			role={isSelecting ? "checkbox" : "button"}
-			aria-label={labelParts.filter(Boolean).join(", ")}
 			aria-checked={isSelected}
 			haptic={isSelecting ? "selection" : "light"}
 			onPress={() => (isSelecting ? toggleSelection(entry.id) : onOpen(entry.id))}

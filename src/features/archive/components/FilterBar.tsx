@@ -72,7 +72,6 @@ export function FilterBar(): ReactElement {
 			>
 				<Chip
 					label={t("archive.tags")}
-					aria-label={t("archive.filterByTag")}
 					icon={Hash}
 					trailingIcon={ChevronDown}
 					count={filter.tagIds.length || undefined}

@@ -9,7 +9,6 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ArchiveFilter, ArchiveMonth } from "@/domain/archiveQuery";
-import { formatMonth } from "@/i18n/formatDate";
 import { useServices } from "@/stores/appContext";
 import { ARCHIVE_KEY } from "@/stores/queryClient";
 import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
@@ -46,7 +45,7 @@ export function MonthSheet({
 		return (
 			<View key={month.startsAt} style={styles.cell}>
 				<Touchable
-					aria-label={`${formatMonth(month.startsAt)}, ${scanCount}`}
+					aria-label={`${format(month.startsAt, "yyyy MMM")}, ${scanCount}`}
 					onPress={() => onPickMonth(month)}
 					style={[styles.month, isCurrent && styles.currentMonth]}
 				>

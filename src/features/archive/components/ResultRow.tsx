@@ -21,7 +21,6 @@ export function ResultRow({ result, onOpen }: ResultRowProps): ReactElement {
 		<EntryCell
 			entry={entry}
 			boxes={result.boxes}
-			description={snippet.text}
 			style={styles.row}
 			thumbnailStyle={styles.thumbnail}
 			onOpen={onOpen}

@@ -1,0 +1,96 @@
+import { format, subMonths } from "date-fns";
+import { expect, test } from "./support/fixtures";
+
+test("acceptance check 1: a fresh install shows the empty state and the camera button", async ({
+	page,
+	openPreview,
+}) => {
+	await openPreview({ scenario: "empty" });
+
+	await expect(page.getByText("No scans yet.")).toBeVisible();
+	await expect(page.getByText("Capture your board before you erase it.")).toBeVisible();
+	await expect(page.getByRole("button", { name: "Capture board" }).first()).toBeVisible();
+});
+
+test("acceptance check 5: deleting a category leaves its entries uncategorised", async ({
+	page,
+	openPreview,
+}) => {
+	await openPreview();
+	await page.getByRole("radio", { name: "Study" }).click();
+	await expect(page.getByText("3 of 24 scans")).toBeVisible();
+	const studyCards = page.getByRole("button", { name: /Study ·/ });
+	await expect(studyCards).toHaveCount(3);
+	const titles = (await studyCards.allInnerTexts()).map((text) => text.split("\n")[0]);
+
+	await page.getByRole("tab", { name: "Organise" }).click();
+	await page.getByRole("button", { name: "Options for Study" }).click();
+	await page.getByRole("button", { name: "Delete category" }).click();
+	await expect(page.getByRole("alertdialog")).toContainText("Its 3 scans are kept");
+	await page.getByRole("button", { name: "Delete", exact: true }).click();
+
+	await page.getByRole("tab", { name: "Archive" }).click();
+	for (const title of titles) {
+		await page.getByRole("searchbox").fill(title);
+		await expect(page.getByRole("button", { name: title }).first()).toContainText("Uncategorised");
+	}
+});
+
+test("going back from an entry restores the scroll position", async ({ page, openPreview }) => {
+	await openPreview();
+	await page.getByRole("button", { name: /^Sprint plan/ }).hover();
+	await page.mouse.wheel(0, 1100);
+	const card = page.getByRole("button", { name: /^Weekend shop/ });
+	await card.scrollIntoViewIfNeeded();
+	await card.hover();
+	const expectedBox = await card.boundingBox();
+
+	await card.click();
+	await page.getByRole("button", { name: "Back" }).click();
+
+	await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
+});
+
+test.describe("after a jump to an old month", () => {
+	const monthDate = subMonths(new Date(), 14);
+	const getHeading = (page, date) =>
+		page.getByRole("button", { name: `${format(date, "MMMM yyyy")}, jump` });
+
+	test.beforeEach(async ({ page, openPreview }) => {
+		await openPreview({ scenario: "large" });
+		await page
+			.getByRole("button", { name: /jump to another month/ })
+			.first()
+			.click();
+		await page.getByRole("button", { name: format(monthDate, "yyyy MMM") }).click();
+		await expect(getHeading(page, monthDate)).toBeInViewport();
+	});
+
+	test("scrolling up shows the next newer month", async ({ page }) => {
+		const newerCard = page.getByRole("button", {
+			name: new RegExp(`· \\d+ ${format(subMonths(monthDate, -1), "MMM")}`),
+		});
+		await expect(newerCard.first()).toBeAttached();
+		await expect(getHeading(page, monthDate)).toBeInViewport();
+
+		await getHeading(page, monthDate).hover();
+		await page.mouse.wheel(0, -300);
+
+		await expect(newerCard.last()).toBeInViewport();
+	});
+
+	test("tapping the Archive tab returns to the newest scans", async ({ page }) => {
+		await page.getByRole("tab", { name: "Archive" }).click();
+
+		await expect(getHeading(page, new Date())).toBeInViewport();
+	});
+});
+
+test("closing a sheet returns to the screen behind it", async ({ page, openPreview }) => {
+	await openPreview({ boardCount: 2 });
+	await page.getByRole("button", { name: "Tags" }).click();
+
+	await page.getByRole("button", { name: "Close" }).click();
+
+	await expect(page.getByRole("dialog")).toBeHidden();
+});
