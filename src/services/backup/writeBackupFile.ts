@@ -13,7 +13,7 @@ import {
 import type { DeviceAdapters } from "@/platform/deviceAdapters";
 import type { FileStorage } from "@/platform/fileStorage";
 import { IMAGE_DIRECTORY } from "../files/imageStore";
-import { writeWithinFreeSpace } from "../files/safeWrites";
+import { writeStreamedFile } from "../files/writeStreamedFile";
 import { sumLengths } from "./checksum";
 import { encodeManifestFields, MANIFEST_CLOSING } from "./manifestCodec";
 import type { Task } from "./task";
@@ -71,21 +71,12 @@ export async function writeBackupFile(
 	const imageBytes = await documentFiles.getDirectorySize(IMAGE_DIRECTORY);
 	const requiredBytes = imageBytes + manifestBytes + entryCount * ZIP_HEADER_BYTES_PER_ENTRY;
 
-	async function writeZip(zip: ZipWriter): Promise<WrittenBackup> {
+	return writeStreamedFile(cacheFiles, path, requiredBytes, async (writeBytes) => {
+		const zip = createZipWriter(writeBytes, task);
 		const imageLists = await addImages(zip, snapshot, documentFiles, task);
 		const imageChunks = await encodeManifestFields(",", imageLists, task);
 		// The manifest comes last because it holds the checksums of the images.
 		await zip.addFile(MANIFEST_FILE_NAME, [...recordChunks, ...imageChunks, MANIFEST_CLOSING]);
 		return { manifest: { ...snapshot, ...imageLists }, byteCount: await zip.finish() };
-	}
-
-	return writeWithinFreeSpace(cacheFiles, requiredBytes, async () => {
-		const output = await cacheFiles.openWriter(path);
-		const backup = await writeZip(createZipWriter(output, task)).finally(() => output.close());
-		const size = await cacheFiles.getSize(path);
-		if (size !== backup.byteCount) {
-			throw new Error(`File "${path}" has size ${size}, expected ${backup.byteCount}`);
-		}
-		return backup;
 	});
 }

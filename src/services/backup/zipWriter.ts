@@ -10,7 +10,7 @@ export interface ZipWriter {
 	finish(): Promise<number>;
 }
 
-export function createZipWriter(output: FileWriter, task: Task): ZipWriter {
+export function createZipWriter(writeBytes: FileWriter["write"], task: Task): ZipWriter {
 	const pendingChunks: Uint8Array[] = [];
 	let byteCount = 0;
 	const zip = new Zip((error, chunk) => {
@@ -20,7 +20,7 @@ export function createZipWriter(output: FileWriter, task: Task): ZipWriter {
 
 	async function flushChunks(): Promise<void> {
 		for (const chunk of pendingChunks.splice(0)) {
-			await output.write(chunk);
+			await writeBytes(chunk);
 			byteCount += chunk.length;
 		}
 	}

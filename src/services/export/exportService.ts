@@ -4,12 +4,12 @@ import { createFileNamer } from "@/domain/export/fileNames";
 import type { DocumentLabels } from "@/domain/export/note";
 import type { SharedFile } from "@/platform/system";
 import type { EntryService } from "../entries/entryService";
+import { writeStreamedFile } from "../files/writeStreamedFile";
 import type { ServiceContext } from "../serviceContext";
 import type { ExportJob, ExportSummary } from "./exportJob";
 import { writeImages } from "./writeImages";
 import { writeMarkdown, writePlainText } from "./writeNotes";
 import { writePdf } from "./writePdf";
-import { writeStreamedFile } from "./writeStreamedFile";
 
 const EXPORT_DIRECTORY = "exports";
 /** On Android the receiving app may still be reading a file after the share sheet has closed. */

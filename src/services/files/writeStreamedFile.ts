@@ -1,18 +1,17 @@
-import type { FileStorage } from "@/platform/fileStorage";
-import { writeWithinFreeSpace } from "../files/safeWrites";
-import type { WriteBytes } from "./exportJob";
+import type { FileStorage, FileWriter } from "@/platform/fileStorage";
+import { writeWithinFreeSpace } from "./safeWrites";
 
 /** Writes a file piece by piece and checks its size, because a full disk can truncate it. */
-export function writeStreamedFile(
+export function writeStreamedFile<Result>(
 	storage: FileStorage,
 	path: string,
 	minByteCount: number,
-	writeContent: (writeBytes: WriteBytes) => Promise<void>,
-): Promise<void> {
+	writeContent: (writeBytes: FileWriter["write"]) => Promise<Result>,
+): Promise<Result> {
 	return writeWithinFreeSpace(storage, minByteCount, async () => {
 		const writer = await storage.openWriter(path);
 		let expectedSize = 0;
-		await writeContent((bytes) => {
+		const result = await writeContent((bytes) => {
 			expectedSize += bytes.length;
 			return writer.write(bytes);
 		}).finally(() => writer.close());
@@ -20,5 +19,6 @@ export function writeStreamedFile(
 		if (size !== expectedSize) {
 			throw new Error(`File "${path}" has size ${size}, expected ${expectedSize}`);
 		}
+		return result;
 	});
 }
