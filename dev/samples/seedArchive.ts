@@ -37,11 +37,20 @@ function isArchiveName(scenario: string): scenario is ArchiveName {
 	return scenario in ARCHIVE_FACTORIES;
 }
 
-function createEntry(board: SampleBoard, images: BoardImages, categoryId: string | null): Entry {
-	// Older boards also shift by some minutes, so that the times of day differ.
-	const ageMs =
-		board.ageInDays * millisecondsInDay + (board.ageInDays % 7) * 37 * millisecondsInMinute;
-	const createdAt = Math.round(Date.now() - ageMs);
+/** Shifts boards by some minutes, so that their times of day differ and no two are equal. */
+function getCreatedAt(board: SampleBoard, index: number, now: number): number {
+	const minuteShift = (board.ageInDays % 7) * 37;
+	return Math.round(
+		now - board.ageInDays * millisecondsInDay - minuteShift * millisecondsInMinute - index,
+	);
+}
+
+function createEntry(
+	board: SampleBoard,
+	images: BoardImages,
+	categoryId: string | null,
+	createdAt: number,
+): Entry {
 	const ocrText = board.ocrText ?? board.lines.map(([text]) => text).join("\n");
 	const words = ocrText.split(/\s+/);
 	return {
@@ -84,11 +93,13 @@ async function insertArchive(
 	const entryIdsByTagName = new Map<string, string[]>();
 	const imagesByLines = new Map<SampleBoard["lines"], BoardImages>();
 	const files = new Map<string, Blob>();
+	const now = Date.now();
 
-	for (const board of boards) {
+	for (const [index, board] of boards.entries()) {
 		const images = imagesByLines.get(board.lines) ?? (await renderBoardImages(board));
 		imagesByLines.set(board.lines, images);
-		const entry = createEntry(board, images, categoryIdByName.get(board.category) ?? null);
+		const categoryId = categoryIdByName.get(board.category) ?? null;
+		const entry = createEntry(board, images, categoryId, getCreatedAt(board, index, now));
 		files.set(entry.imagePath, images.image).set(entry.thumbPath, images.thumbnail);
 		await insertEntry(transaction, entry);
 		await insertSampleAiResults(transaction, entry, board);
