@@ -1,6 +1,6 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Screen, screenStyles } from "@/components/ui/Screen";
 import type { ArchiveQuery } from "@/domain/archiveQuery";
@@ -22,11 +22,12 @@ export function EntryDetailScreen({
 }: StaticScreenProps<{ entryId: string; query?: ArchiveQuery }>): ReactElement {
 	const { entryId, query } = route.params;
 	const navigation = useNavigation();
+	const paddingBottom = useSafeAreaInsets().bottom;
 	const entry = useEntry(entryId);
 	if (!entry) return <EntryFallback isLoading={entry === undefined} />;
 
 	return (
-		<Screen>
+		<Screen style={{ paddingBottom }}>
 			<EntryContent key={entry.id} entry={entry} searchText={query?.text ?? ""} />
 			{query && (
 				<ListStepper
@@ -47,7 +48,6 @@ interface EntryContentProps {
 function EntryContent({ entry, searchText }: EntryContentProps): ReactElement {
 	const actions = useEntryActions(entry);
 	const recordOpenedEntry = useRecents((recents) => recents.recordOpenedEntry);
-	const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
 
 	useEffect(() => {
 		recordOpenedEntry(entry.id);
@@ -56,7 +56,7 @@ function EntryContent({ entry, searchText }: EntryContentProps): ReactElement {
 	return (
 		<>
 			<EntryHeader entry={entry} actions={actions} />
-			<ScrollView contentContainerStyle={[screenStyles.column, { paddingTop: 2, paddingBottom }]}>
+			<ScrollView contentContainerStyle={[screenStyles.column, styles.content]}>
 				<EntryImage entry={entry} searchText={searchText} isRotating={actions.isRotating} />
 				<EntryHeading entry={entry} searchText={searchText} />
 				<RecognizedTextSection entry={entry} searchText={searchText} actions={actions} />
@@ -65,3 +65,5 @@ function EntryContent({ entry, searchText }: EntryContentProps): ReactElement {
 		</>
 	);
 }
+
+const styles = StyleSheet.create({ content: { paddingTop: 2, paddingBottom: SPACING.section } });

@@ -88,7 +88,7 @@ function EntryEditor({ entry, isNewScan }: EntryEditorProps): ReactElement {
 
 const themedStyles = createThemedStyles(({ colors }) => ({
 	fields: { paddingTop: 4, paddingBottom: SPACING.section },
-	footer: { backgroundColor: colors.background },
+	footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
 	actions: { flexDirection: "row", gap: 10, paddingVertical: 10 },
 	action: { flex: 1, paddingHorizontal: 8 },
 }));

@@ -1,11 +1,12 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AiConsentSheet } from "@/components/ai/AiConsentSheet";
 import { Button } from "@/components/ui/Button";
 import { AI_RESULT_KINDS, type AiResultKind } from "@/domain/models";
-import { AiConsentSheet } from "./AiConsentSheet";
+import { useSettings } from "@/stores/appContext";
 import { AiRequestNotice } from "./AiRequestNotice";
 import { SummarySection } from "./SummarySection";
 import { TodoSection } from "./TodoSection";
@@ -15,8 +16,10 @@ const ICON_BY_KIND = { summary: Sparkles, todos: ListChecks };
 
 export function AiPanel({ entryId }: { entryId: string }): ReactElement | null {
 	const { t } = useTranslation();
-	const { isLoading, results, requests, isAskingConsent, requestResult, answerConsent } =
-		useAiPanel(entryId);
+	const { isLoading, results, requests, confirmAndSend } = useAiPanel(entryId);
+	const isAiEnabled = useSettings((settings) => settings.isAiEnabled);
+	const [kindAwaitingConsent, setKindAwaitingConsent] = useState<AiResultKind | null>(null);
+	const requestResult = isAiEnabled ? confirmAndSend : setKindAwaitingConsent;
 	if (isLoading) return null;
 
 	function hasSection(kind: AiResultKind): boolean {
@@ -54,8 +57,11 @@ export function AiPanel({ entryId }: { entryId: string }): ReactElement | null {
 					/>
 				))}
 			</View>
-			{isAskingConsent && (
-				<AiConsentSheet onTurnOn={() => answerConsent(true)} onClose={() => answerConsent(false)} />
+			{kindAwaitingConsent && (
+				<AiConsentSheet
+					onTurnOn={() => confirmAndSend(kindAwaitingConsent)}
+					onClose={() => setKindAwaitingConsent(null)}
+				/>
 			)}
 		</>
 	);

@@ -1,10 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useConfirmation } from "@/components/ui/OverlayProvider";
 import type { AiResultWithTodos } from "@/database/aiResultRepository";
 import type { AiResultKind } from "@/domain/models";
-import { useServices, useSettings } from "@/stores/appContext";
+import { useServices } from "@/stores/appContext";
 import { ARCHIVE_KEY } from "@/stores/queryClient";
 import { type AiRequest, useAiRequest } from "./useAiRequest";
 
@@ -12,19 +11,14 @@ interface AiPanelState {
 	isLoading: boolean;
 	results: Record<AiResultKind, AiResultWithTodos | undefined>;
 	requests: Record<AiResultKind, AiRequest>;
-	isAskingConsent: boolean;
-	/** Asks first when AI is off, and when the reply would replace to-dos that the user changed. */
-	requestResult(kind: AiResultKind): void;
-	answerConsent(isGranted: boolean): void;
+	/** Asks first when the reply would replace to-dos that the user has changed. */
+	confirmAndSend(kind: AiResultKind): Promise<void>;
 }
 
 export function useAiPanel(entryId: string): AiPanelState {
 	const { t } = useTranslation();
 	const { ai } = useServices();
 	const requestConfirmation = useConfirmation();
-	const isAiEnabled = useSettings((settings) => settings.isAiEnabled);
-	const updateSettings = useSettings((settings) => settings.updateSettings);
-	const [kindAwaitingConsent, setKindAwaitingConsent] = useState<AiResultKind | null>(null);
 	const requests = {
 		summary: useAiRequest(entryId, "summary"),
 		todos: useAiRequest(entryId, "todos"),
@@ -52,17 +46,5 @@ export function useAiPanel(entryId: string): AiPanelState {
 		requests[kind].send();
 	}
 
-	return {
-		isLoading,
-		results,
-		requests,
-		isAskingConsent: kindAwaitingConsent !== null,
-		requestResult: isAiEnabled ? confirmAndSend : setKindAwaitingConsent,
-		answerConsent(isGranted) {
-			setKindAwaitingConsent(null);
-			if (!isGranted || !kindAwaitingConsent) return;
-			updateSettings({ isAiEnabled: true });
-			confirmAndSend(kindAwaitingConsent);
-		},
-	};
+	return { isLoading, results, requests, confirmAndSend };
 }

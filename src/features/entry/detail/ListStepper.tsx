@@ -3,8 +3,8 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/Icon";
+import { Divider } from "@/components/ui/RowGroup";
 import { screenStyles } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -20,18 +20,20 @@ interface ListStepperProps {
 
 export function ListStepper({ query, entryId, onStep }: ListStepperProps): ReactElement | null {
 	const { t } = useTranslation();
-	const marginBottom = useSafeAreaInsets().bottom;
 	const position = useListPosition(query, entryId);
 	if (!position || position.entryCount < 2) return null;
 
 	return (
-		<View style={[screenStyles.column, styles.bar, { marginBottom }]}>
-			<StepButton direction="previous" entryId={position.previousEntryId} onStep={onStep} />
-			<Text variant="label" color="textSecondary" style={styles.position}>
-				{t("entry.listPosition", { number: position.index + 1, entryCount: position.entryCount })}
-			</Text>
-			<StepButton direction="next" entryId={position.nextEntryId} onStep={onStep} />
-		</View>
+		<>
+			<Divider />
+			<View style={[screenStyles.column, styles.bar]}>
+				<StepButton direction="previous" entryId={position.previousEntryId} onStep={onStep} />
+				<Text variant="label" color="textSecondary" style={styles.position}>
+					{t("entry.listPosition", { number: position.index + 1, entryCount: position.entryCount })}
+				</Text>
+				<StepButton direction="next" entryId={position.nextEntryId} onStep={onStep} />
+			</View>
+		</>
 	);
 }
 
