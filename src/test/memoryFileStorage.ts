@@ -6,6 +6,17 @@ export interface MemoryFileStorage extends FileStorage {
 	availableBytes: number;
 }
 
+/** Without `Buffer`, because a benchmark also runs this storage on Hermes. */
+function concatChunks(chunks: readonly Uint8Array[]): Uint8Array {
+	const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
+	let offset = 0;
+	for (const chunk of chunks) {
+		bytes.set(chunk, offset);
+		offset += chunk.length;
+	}
+	return bytes;
+}
+
 /** `readUri` resolves the URIs that `importFile` receives. */
 export function createMemoryFileStorage(
 	rootUri: string,
@@ -40,7 +51,7 @@ export function createMemoryFileStorage(
 					chunks.push(new Uint8Array(bytes));
 				},
 				async close() {
-					files.set(path, new Uint8Array(Buffer.concat(chunks)));
+					files.set(path, concatChunks(chunks));
 				},
 			};
 		},
