@@ -15,7 +15,7 @@ const SERVERS: PlaywrightTestConfig["webServer"] = [
 		command: `npm run export -w dev && npm run serve -w dev -- --port ${new URL(PREVIEW_URL).port}`,
 		url: PREVIEW_URL,
 		env: EXPO_ENVIRONMENT,
-		timeout: 300_000,
+		timeout: 600_000,
 	},
 	{
 		name: "server",
