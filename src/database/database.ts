@@ -54,16 +54,23 @@ export function createDatabase(connection: SqlConnection): Database {
 		},
 	};
 
+	async function commitWork<Result>(
+		work: (transaction: Transaction) => Promise<Result>,
+	): Promise<Result> {
+		const { result, hasErasedText } = await runAtomically(connection, async () => ({
+			result: await work(transaction),
+			...(await refreshSearchIndex(transaction)),
+		}));
+		// The write-ahead log still holds the erased text. The commit stands even if this fails.
+		if (hasErasedText)
+			await connection.execute("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => undefined);
+		return result;
+	}
+
 	return {
 		query: (sql, parameters) => mutex.runExclusive(() => transaction.query(sql, parameters)),
 		async runTransaction(work) {
-			const result = await mutex.runExclusive(() =>
-				runAtomically(connection, async () => {
-					const workResult = await work(transaction);
-					await refreshSearchIndex(transaction);
-					return workResult;
-				}),
-			);
+			const result = await mutex.runExclusive(() => commitWork(work));
 			for (const listener of commitListeners) listener();
 			return result;
 		},

@@ -134,11 +134,14 @@ async function refreshLabels(transaction: Transaction): Promise<void> {
 }
 
 /** Brings both indexes up to date with the rows that the triggers marked as stale. */
-export async function refreshSearchIndex(transaction: Transaction): Promise<void> {
+export async function refreshSearchIndex(
+	transaction: Transaction,
+): Promise<{ hasErasedText: boolean }> {
 	const [stale] = await transaction.query<StaleCounts>(`
 		SELECT count(*) AS textCount, count(search_documents.recency_key) AS removedCount,
 			(SELECT count(*) FROM stale_labels) AS labelCount
 		FROM stale_texts LEFT JOIN search_documents USING (recency_key)`);
 	if (stale.textCount > 0) await refreshTexts(transaction, stale);
 	if (stale.labelCount > 0) await refreshLabels(transaction);
+	return { hasErasedText: stale.removedCount > 0 };
 }

@@ -1,13 +1,14 @@
 import type { TextRange } from "../archiveQuery";
 
-const NON_ASCII_CHARACTER = /\P{ASCII}/u;
+const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
+const ASCII_CONTROL_CHARACTERS = /[^ -~\u0080-\uFFFF]/g;
 
 /**
  * A character with the code points that attach to it (marks, joiners, skin tones, Hangul vowels
  * and finals, half-width voicing marks), or a single non-ASCII character.
  */
 const NON_ASCII_CLUSTER =
-	/.(?:[\p{M}\p{Cf}\p{Emoji_Modifier}]|[\u1160-\u11FF\uFF9E\uFF9F])+|\P{ASCII}/gsu;
+	/.(?=\P{ASCII})(?:[\p{M}\p{Cf}\p{Emoji_Modifier}]|[\u1160-\u11FF\uFF9E\uFF9F])+|\P{ASCII}/gsu;
 
 /**
  * Accents, Hebrew and Arabic vowel points, variation selectors and invisible characters. Marks
@@ -78,7 +79,7 @@ export function normalizeSearchText(text: string): string {
 	const folded = NON_ASCII_CHARACTER.test(text)
 		? text.replace(NON_ASCII_CLUSTER, normalizeCluster)
 		: text;
-	return folded.toLowerCase().replace(SEPARATOR_CHARACTERS, " ").replaceAll("`", "'");
+	return folded.toLowerCase().replace(ASCII_CONTROL_CHARACTERS, " ").replaceAll("`", "'");
 }
 
 /** Converts ranges of `normalizeSearchText(text)` to ranges of whole characters of `text`. */
