@@ -22,6 +22,16 @@
 			textarea {
 				outline: none;
 			}
+			/* A phone keeps covered screens laid out, so their lists keep their scroll position. */
+			#root [aria-hidden="true"][style*="display: none"] {
+				/* biome-ignore lint/complexity/noImportantStyles: overrides an inline style. */
+				display: flex !important;
+				visibility: hidden;
+			}
+			/* Focus must not scroll a sheet's container while the sheet slides in. */
+			[role="dialog"] > div {
+				overflow: clip;
+			}
 			.loading {
 				margin: auto;
 				font: 15px system-ui, sans-serif;

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "@/App";
 import type { DeviceAdapters } from "@/platform/deviceAdapters";
 
@@ -10,5 +10,6 @@ export async function renderApp(adapters: DeviceAdapters): Promise<void> {
 
 /** Waits for a control and presses it. */
 export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
-	fireEvent.press(await screen.findByRole(role, { name }));
+	const control = await screen.findByRole(role, { name });
+	await act(async () => fireEvent.press(control));
 }

@@ -24,6 +24,9 @@ interface Overlays {
 
 const OverlayContext = createContext<Overlays | null>(null);
 
+/** A sheet stops being modal while a dialog covers it: two modal views would hide each other. */
+export const IsDialogOpenContext = createContext(false);
+
 /** Draws sheets and dialogs above the screens, and hides the screens from TalkBack meanwhile. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 	const [request, setRequest] = useState<ConfirmationRequest | null>(null);
@@ -45,7 +48,9 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 				{children}
 			</View>
 			{request && <ConfirmationDialog {...request} onAnswer={handleAnswer} />}
-			<PortalHost />
+			<IsDialogOpenContext value={request !== null}>
+				<PortalHost />
+			</IsDialogOpenContext>
 		</OverlayContext>
 	);
 }

@@ -5,7 +5,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
 import X from "lucide-react-native/icons/x";
-import { type PropsWithChildren, type ReactElement, useEffect, useId, useRef } from "react";
+import { type PropsWithChildren, type ReactElement, use, useEffect, useId, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,7 +13,7 @@ import { STANDARD_TIMING } from "@/theme/motion";
 import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
 import { RADII, SIZES, SPACING } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
-import { useModalRegistration } from "./OverlayProvider";
+import { IsDialogOpenContext, useModalRegistration } from "./OverlayProvider";
 import { Text } from "./Text";
 import { useHardwareBack } from "./useHardwareBack";
 
@@ -54,6 +54,7 @@ function SheetPanel({
 	const styles = useThemedStyles(themedStyles);
 	const insets = useSafeAreaInsets();
 	const { width } = useWindowDimensions();
+	const isDialogOpen = use(IsDialogOpenContext);
 	const sheetRef = useRef<BottomSheet>(null);
 
 	function dismissSheet(): void {
@@ -85,7 +86,8 @@ function SheetPanel({
 	return (
 		<View
 			role="dialog"
-			aria-modal
+			aria-modal={!isDialogOpen}
+			importantForAccessibility={isDialogOpen ? "no-hide-descendants" : "auto"}
 			aria-label={title}
 			onAccessibilityEscape={dismissSheet}
 			style={StyleSheet.absoluteFill}

@@ -7,7 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useFloatingBarClearance } from "@/components/ui/FloatingBar";
-import { type ArchiveMonth, isFilterActive } from "@/domain/archiveQuery";
+import { isFilterActive } from "@/domain/archiveQuery";
 import { useArchiveView } from "@/stores/appContext";
 import { SPACING } from "@/theme/tokens";
 import { type GridItem, getColumnCount } from "../gridItems";
@@ -50,11 +50,6 @@ export function ArchiveGrid(): ReactElement {
 			},
 		}),
 	);
-
-	function jumpToMonth({ cursor }: ArchiveMonth): void {
-		setTappedMonth(null);
-		setMonthCursor(cursor);
-	}
 
 	function renderItem({ item }: { item: GridItem }): ReactElement {
 		return item.type === "month" ? (
@@ -100,12 +95,7 @@ export function ArchiveGrid(): ReactElement {
 				contentContainerStyle={{ ...styles.content, paddingBottom }}
 			/>
 			{tappedMonth !== null && (
-				<MonthSheet
-					filter={filter}
-					currentMonth={tappedMonth}
-					onPickMonth={jumpToMonth}
-					onClose={() => setTappedMonth(null)}
-				/>
+				<MonthSheet currentMonth={tappedMonth} onClose={() => setTappedMonth(null)} />
 			)}
 		</>
 	);

@@ -1,5 +1,6 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -13,6 +14,7 @@ import { useEntryCount } from "@/stores/archiveQueries";
 import { SPACING } from "@/theme/tokens";
 import { useArchiveBack } from "../hooks/useArchiveBack";
 import { FilterBar } from "./FilterBar";
+import { MonthSheet } from "./MonthSheet";
 
 export function ArchiveHeader(): ReactElement {
 	const { t } = useTranslation();
@@ -57,6 +59,7 @@ function ArchiveTitle(): ReactElement {
 	const setSelection = useArchiveView((view) => view.setSelection);
 	const totalCount = useEntryCount();
 	const matchCount = useEntryCount(filter);
+	const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
 	const scans = totalCount === undefined ? "" : t("common.scanCount", { count: totalCount });
 	const isFiltered = isFilterActive(filter) && matchCount !== undefined;
 
@@ -67,12 +70,19 @@ function ArchiveTitle(): ReactElement {
 				subtitle={isFiltered ? t("archive.filteredCount", { matchCount, scans }) : scans}
 			>
 				<IconButton
+					icon={CalendarDays}
+					label={t("archive.jumpToMonth")}
+					disabled={matchCount === 0}
+					onPress={() => setIsMonthSheetOpen(true)}
+				/>
+				<IconButton
 					icon={CircleCheck}
 					label={t("archive.select")}
 					disabled={matchCount === 0}
 					onPress={() => setSelection([])}
 				/>
 			</TitleHeader>
+			{isMonthSheetOpen && <MonthSheet onClose={() => setIsMonthSheetOpen(false)} />}
 		</View>
 	);
 }

@@ -8,28 +8,23 @@ import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import type { ArchiveFilter, ArchiveMonth } from "@/domain/archiveQuery";
-import { useServices } from "@/stores/appContext";
+import type { ArchiveMonth } from "@/domain/archiveQuery";
+import { useArchiveView, useServices } from "@/stores/appContext";
 import { ARCHIVE_KEY } from "@/stores/queryClient";
 import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
 import { RADII } from "@/theme/tokens";
 
 interface MonthSheetProps {
-	filter: ArchiveFilter;
 	/** The start of the month whose heading was tapped. */
-	currentMonth: number;
-	onPickMonth: (month: ArchiveMonth) => void;
+	currentMonth?: number;
 	onClose: () => void;
 }
 
-export function MonthSheet({
-	filter,
-	currentMonth,
-	onPickMonth,
-	onClose,
-}: MonthSheetProps): ReactElement | null {
+export function MonthSheet({ currentMonth, onClose }: MonthSheetProps): ReactElement | null {
 	const { t } = useTranslation();
 	const { browse } = useServices();
+	const filter = useArchiveView((view) => view.filter);
+	const setMonthCursor = useArchiveView((view) => view.setMonthCursor);
 	const styles = useThemedStyles(themedStyles);
 	const { data: months } = useQuery({
 		queryKey: [ARCHIVE_KEY, "months", filter],
@@ -39,6 +34,11 @@ export function MonthSheet({
 	if (!months) return null;
 	const years = [...new Set(months.map(({ startsAt }) => getYear(startsAt)))];
 
+	function jumpToMonth({ cursor }: ArchiveMonth): void {
+		onClose();
+		setMonthCursor(cursor);
+	}
+
 	function renderMonth(month: ArchiveMonth): ReactElement {
 		const scanCount = t("common.scanCount", { count: month.entryCount });
 		const isCurrent = month.startsAt === currentMonth;
@@ -46,7 +46,7 @@ export function MonthSheet({
 			<View key={month.startsAt} style={styles.cell}>
 				<Touchable
 					aria-label={`${format(month.startsAt, "yyyy MMM")}, ${scanCount}`}
-					onPress={() => onPickMonth(month)}
+					onPress={() => jumpToMonth(month)}
 					style={[styles.month, isCurrent && styles.currentMonth]}
 				>
 					<Text variant="rowStrong" color={isCurrent ? "accentText" : "textPrimary"}>
