@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { RestoreFlow } from "@/components/backup/RestoreFlow";
 import { Screen } from "@/components/ui/Screen";
-import { parseSearchTerms } from "@/domain/search/parseSearchTerms";
 import { useArchiveView } from "@/stores/appContext";
 import { useEntryCount } from "@/stores/archiveQueries";
 import { ArchiveGrid } from "./components/ArchiveGrid";
 import { ArchiveHeader } from "./components/ArchiveHeader";
 import { EmptyArchive } from "./components/EmptyArchive";
-import { RecentActivity } from "./components/RecentActivity";
 import { SearchResults } from "./components/SearchResults";
 import { useFilterPruning } from "./hooks/useFilterPruning";
 import { SelectionBar } from "./selection/SelectionBar";
@@ -37,10 +35,6 @@ export function ArchiveScreen(): ReactElement {
 
 function ArchiveContent(): ReactElement {
 	const isSearching = useArchiveView((view) => view.searchText !== null);
-	const hasSearchTerms = useArchiveView(
-		(view) => parseSearchTerms(view.searchText ?? "").length > 0,
-	);
 	const monthKey = useArchiveView((view) => view.monthCursor?.recencyKey);
-	if (!isSearching) return <ArchiveGrid key={monthKey} />;
-	return hasSearchTerms ? <SearchResults /> : <RecentActivity />;
+	return isSearching ? <SearchResults /> : <ArchiveGrid key={monthKey} />;
 }

@@ -9,6 +9,7 @@ export interface PageRequest {
 }
 
 export interface ResultPage {
+	query: ArchiveQuery;
 	kind: MatchKind;
 	results: SearchResult[];
 	nextRequest: PageRequest | null;
@@ -32,11 +33,12 @@ export async function readResultPage(
 ): Promise<ResultPage> {
 	if (kind === "close") {
 		const { results, nextCursor } = await search.findCloseMatches(query, cursor);
-		return { kind, results, nextRequest: nextCursor && { kind, cursor: nextCursor } };
+		return { query, kind, results, nextRequest: nextCursor && { kind, cursor: nextCursor } };
 	}
 	const { results, nextCursor } = await search.findExactMatches(query, cursor);
 	if (results.length === 0) return readResultPage(search, query, FIRST_CLOSE_REQUEST);
 	return {
+		query,
 		kind,
 		results,
 		nextRequest: nextCursor ? { kind, cursor: nextCursor } : FIRST_CLOSE_REQUEST,

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import { useFloatingBarClearance } from "@/components/ui/FloatingBar";
 import { Text } from "@/components/ui/Text";
+import { parseSearchTerms } from "@/domain/search/parseSearchTerms";
 import { useArchiveView } from "@/stores/appContext";
 import { SPACING } from "@/theme/tokens";
 import { useOpenEntry } from "../hooks/useOpenEntry";
@@ -17,8 +18,7 @@ export function SearchResults(): ReactElement {
 	const { t } = useTranslation();
 	const text = useArchiveView((view) => view.searchText ?? "");
 	const filter = useArchiveView((view) => view.filter);
-	const query = { text, filter };
-	const { items, exactCount, loadNextPage } = useSearchItems(query);
+	const { answeredQuery, items, exactCount, loadNextPage } = useSearchItems({ text, filter });
 	const openEntry = useOpenEntry();
 	const paddingBottom = useFloatingBarClearance();
 	const listRef = useRef<FlashListRef<SearchItem>>(null);
@@ -48,8 +48,9 @@ export function SearchResults(): ReactElement {
 		);
 	}
 
-	if (!items) return <RecentActivity />;
-	if (items.length === 0) return <NoResults query={query} />;
+	if (!answeredQuery || parseSearchTerms(answeredQuery.text).length === 0)
+		return <RecentActivity />;
+	if (items.length === 0) return <NoResults query={answeredQuery} />;
 	return (
 		<FlashList
 			ref={listRef}

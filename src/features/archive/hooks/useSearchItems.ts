@@ -11,8 +11,9 @@ import {
 } from "../searchPages";
 
 interface SearchItems {
-	/** Undefined until the first search completes. The previous items stay while the next loads. */
-	items: SearchItem[] | undefined;
+	/** The query that `items` answer: the previous one while the next loads, undefined at first. */
+	answeredQuery: ArchiveQuery | undefined;
+	items: SearchItem[];
 	exactCount: number | undefined;
 	loadNextPage(): void;
 }
@@ -48,7 +49,8 @@ export function useSearchItems(query: ArchiveQuery): SearchItems {
 	}, [areCloseMatchesNext, isFetching, fetchNextPage]);
 
 	return {
-		items: data && createSearchItems(data.pages),
+		answeredQuery: lastPage?.query,
+		items: createSearchItems(data?.pages ?? []),
 		exactCount: hasMoreExactMatches ? totalCount : loadedCount,
 		loadNextPage: () => fetchNextPage({ cancelRefetch: false }),
 	};
