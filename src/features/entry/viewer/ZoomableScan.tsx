@@ -40,7 +40,7 @@ export function ZoomableScan({ entry, searchText, viewport }: ZoomableScanProps)
 					collapsable={false}
 					style={styles.viewport}
 				>
-					<Animated.View testID="zoomed-scan" style={[content, contentStyle]}>
+					<Animated.View testID="zoomed-scan" style={[styles.content, content, contentStyle]}>
 						<ScanImage
 							entry={entry}
 							imagePath={entry.imagePath}
@@ -69,6 +69,7 @@ export function ZoomableScan({ entry, searchText, viewport }: ZoomableScanProps)
 
 const styles = StyleSheet.create({
 	viewport: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
+	content: { pointerEvents: "none" },
 	scan: { borderRadius: 0 },
 	buttons: { position: "absolute", right: SPACING.gutter, flexDirection: "row", gap: 8 },
 });
