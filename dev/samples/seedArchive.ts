@@ -18,6 +18,7 @@ import { loadHandwritingFont } from "./drawBoard";
 import { EXTREME_ARCHIVE } from "./extremeArchive";
 import { insertSampleAiResults } from "./insertSampleAiResults";
 import { createLargeArchive } from "./largeArchive";
+import { recordSampleBackup } from "./recordSampleBackup";
 import { type BoardImages, renderBoardImages } from "./renderBoardImages";
 import { SAMPLE_ARCHIVE } from "./sampleArchive";
 import type { SampleArchive, SampleBoard } from "./sampleBoard";
@@ -131,6 +132,7 @@ export async function seedArchive({ scenario, boardCount }: PreviewOptions): Pro
 	const files = await database.runTransaction((transaction) =>
 		insertArchive(transaction, { categoryNames, boards: boards.slice(0, boardCount) }),
 	);
+	if (archiveName === "sample" && boardCount === undefined) await recordSampleBackup(database);
 	await connection.close();
 	await Promise.all([resetBrowserFiles("documents", files), resetBrowserFiles("cache", new Map())]);
 	localStorage.setItem(SEEDED_ARCHIVE_KEY, archiveKey);
