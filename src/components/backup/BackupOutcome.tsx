@@ -4,7 +4,7 @@ import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { BackupFile } from "@/services/backup/backupService";
-import { ActionStack } from "../export/ActionStack";
+import { ActionStack } from "../ui/ActionStack";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
 import { formatByteCount } from "./formatByteCount";

@@ -5,9 +5,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StorageFullError } from "@/domain/errors";
 import { MissingImagesError } from "@/services/export/exportJob";
+import { ActionStack } from "../ui/ActionStack";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
-import { ActionStack } from "./ActionStack";
 
 const FAILURES = {
 	storageFull: {

@@ -7,13 +7,13 @@ import {
 	MAX_ENTRY_COUNTS,
 	splitIntoParts,
 } from "@/domain/export/exportFormats";
+import { ActionStack } from "../ui/ActionStack";
 import { Button } from "../ui/Button";
 import { CheckIndicator } from "../ui/indicators";
 import { Notice } from "../ui/Notice";
 import { Row } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
 import { Section } from "../ui/Section";
-import { ActionStack } from "./ActionStack";
 import { FORMAT_ICONS } from "./formatIcons";
 
 interface PartListProps {

@@ -140,6 +140,7 @@ describe("text pages", () => {
 	it.each([
 		["words", "alpha beta gamma del ".repeat(1000)],
 		["one long word", "x".repeat(20_000)],
+		["kerned words after a Chinese one", `会议${"AVAWAY To ".repeat(2000)}`],
 		["Chinese", "会议记录".repeat(5000)],
 	])("wraps 20,000 characters of %s inside the margins and loses none", async (_name, text) => {
 		addChineseFallbackFont(archive.adapters);

@@ -55,6 +55,11 @@ export function startPageFlow(context: FlowContext, pageSize: Size): PageFlow {
 	}
 
 	async function drawShapedLine(line: ShapedLine, style: TextStyle): Promise<void> {
+		if (!needsShaping(line.text)) {
+			// Skia wrapped the line with kerning, so it would be wider without.
+			page.drawText(line.text, style, PAGE_MARGIN + line.left, top, width - line.left);
+			return;
+		}
 		const height = style.lineHeight;
 		const image = await document.embedJpg(line.renderJpeg());
 		await page.drawImage(image, { left: PAGE_MARGIN + line.left, top, width: line.width, height });
@@ -77,11 +82,10 @@ export function startPageFlow(context: FlowContext, pageSize: Size): PageFlow {
 			page = addPdfPage(context, pageSize);
 			top = PAGE_MARGIN;
 		}
-		const { text, left } = typeof line === "string" ? { text: line, left: 0 } : line;
-		if (typeof line !== "string" && needsShaping(text)) await drawShapedLine(line, style);
-		else page.drawText(text, style, PAGE_MARGIN + left, top);
+		if (typeof line === "string") page.drawText(line, style, PAGE_MARGIN, top);
+		else await drawShapedLine(line, style);
 		top += style.lineHeight;
-		await context.onLineWritten(text.length);
+		await context.onLineWritten(typeof line === "string" ? line.length : line.text.length);
 	}
 
 	return {

@@ -39,8 +39,8 @@ export interface PdfFile {
 }
 
 export interface PdfPage extends Size {
-	/** Draws one line, all of whose characters the font has. */
-	drawText(text: string, style: TextStyle, left: number, top: number): void;
+	/** Draws one line, all of whose characters the font has, and narrows it to `maxWidth`. */
+	drawText(text: string, style: TextStyle, left: number, top: number, maxWidth?: number): void;
 	/** Stretches searchable text over `area`. */
 	drawInvisibleText(text: string, area: Rectangle): void;
 	/** Writes `image` to the file, so an image can be drawn only once. */
@@ -84,9 +84,12 @@ export function addPdfPage({ document, font, output }: PdfFile, size: Size): Pdf
 
 	return {
 		...size,
-		drawText(text, { fontSize, baselineOffset, color }, left, top) {
+		drawText(text, { fontSize, baselineOffset, color }, left, top, maxWidth = size.width) {
 			page.pushOperators(setFillingColor(parseColor(color)));
-			const scale = { width: fontSize, height: fontSize };
+			const scale = {
+				width: Math.min(fontSize, maxWidth / font.measureText(text)),
+				height: fontSize,
+			};
 			pushText(text, TextRenderingMode.Fill, scale, { x: left, y: top + baselineOffset });
 		},
 		drawInvisibleText(text, { left, top, width, height }) {
