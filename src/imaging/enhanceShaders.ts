@@ -1,46 +1,38 @@
 import type { EnhanceMode } from "@/domain/models";
 
-/** Dividing by the wiped board's colour removes shadows and the colour cast. */
+/** Dividing the photo, on white, by the wiped board's colour removes shadows and the colour cast. */
 const REFLECTANCE = `
-uniform shader photo;
-uniform shader background;
-
-// Limits the gain, so that a dark surface and its noise are not lifted to white.
-const half MIN_BACKGROUND = 0.25;
-
-half3 getReflectance(float2 position) {
 	half4 color = photo.eval(position);
-	half3 colorOnWhite = color.rgb + (1.0 - color.a);
-	return min(colorOnWhite / max(background.eval(position).rgb, MIN_BACKGROUND), 1.0);
-}`;
+	half3 reflectance = (color.rgb + (1.0 - color.a)) / background.eval(position).rgb;`;
 
-/** One factor scales the ink in all three channels, which keeps its hue. */
-const WHITEBOARD = `${REFLECTANCE}
-// Ink density up to NOISE_DENSITY is noise or smudge. From FAINT_INK_DENSITY it gets the full gain.
-const half NOISE_DENSITY = 0.05;
-const half FAINT_INK_DENSITY = 0.17;
-const half INK_GAIN = 1.6;
+const WHITEBOARD = `
+// Anything lighter than this is noise or a smudge.
+const half WHITE_POINT = 0.96;
+// Ink of this density becomes fully saturated.
+const half FULL_DENSITY = 0.54;
 
-half4 main(float2 position) {
-	half3 ink = 1.0 - getReflectance(position);
-	half density = max(max(ink.r, ink.g), max(ink.b, NOISE_DENSITY));
-	half gain = INK_GAIN * smoothstep(NOISE_DENSITY, FAINT_INK_DENSITY, density);
-	return half4(1.0 - ink * min(gain, 1.0 / density), 1.0);
+half4 main(float2 position) {${REFLECTANCE}
+	half3 ink = max(WHITE_POINT - reflectance, 0.0);
+	// One divisor for all three channels keeps the hue of pale and of dark ink.
+	return half4(1.0 - ink / max(max(ink.r, ink.g), max(ink.b, FULL_DENSITY)), 1.0);
 }`;
 
 /** Evenly lit, with every faint mark kept. */
-const GREYSCALE = `${REFLECTANCE}
+const GREYSCALE = `
 const half3 LUMA_WEIGHTS = half3(0.299, 0.587, 0.114);
 const half BOARD_GREY = 0.95;
 
-half4 main(float2 position) {
-	half luma = dot(getReflectance(position), LUMA_WEIGHTS);
+half4 main(float2 position) {${REFLECTANCE}
+	half luma = min(dot(reflectance, LUMA_WEIGHTS), 1.0);
 	// Squaring darkens the ink and leaves the board as it is.
 	return half4(half3(BOARD_GREY * luma * luma), 1.0);
 }`;
 
-/** SkSL. Both children are in the output's coordinates. */
+/** Both are in the output's coordinates. No channel of `background` may be 0. */
+const CHILDREN = "uniform shader photo; uniform shader background;";
+
+/** In SkSL. */
 export const SHADER_SOURCE_BY_MODE = {
-	whiteboard: WHITEBOARD,
-	greyscale: GREYSCALE,
+	whiteboard: CHILDREN + WHITEBOARD,
+	greyscale: CHILDREN + GREYSCALE,
 } satisfies Record<Exclude<EnhanceMode, "original">, string>;

@@ -66,7 +66,8 @@ function interceptAdapters(adapters: TestAdapters, state: FaultState): TestAdapt
 /** Rolls back the transaction that a terminated process left open, as SQLite does on opening. */
 async function restartArchive(adapters: TestAdapters): Promise<TestArchive> {
 	const connection = await adapters.openSqlConnection();
-	await connection.execute("ROLLBACK").catch(() => undefined);
+	// The savepoint opens a transaction when none is open, so that ROLLBACK cannot fail.
+	await connection.execute("SAVEPOINT restart; ROLLBACK");
 	const archive = await openTestArchive(adapters);
 	await archive.services.recognition.waitUntilIdle();
 	return archive;

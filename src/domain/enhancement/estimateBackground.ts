@@ -8,6 +8,8 @@ import { extractChannel } from "./planes";
 export const BACKGROUND_LONG_EDGE = 192;
 /** Removes strokes up to 3% of the board's long edge wide: a thick marker on a pocket board. */
 const STROKE_RADIUS = 3;
+/** Limits the gain of a division by the background, so that a black surface does not turn white. */
+const MIN_BACKGROUND_VALUE = 56;
 
 /** Returns how the flattened `board` would look wiped clean, with its shadows and colour cast. */
 export function estimateBackground(board: PixelImage): PixelImage {
@@ -22,7 +24,9 @@ export function estimateBackground(board: PixelImage): PixelImage {
 
 	const pixels = new Uint8Array(board.pixels.length).fill(255);
 	planes.forEach((plane, channel) => {
-		for (let index = 0; index < plane.length; index++) pixels[index * 4 + channel] = plane[index];
+		for (let index = 0; index < plane.length; index++) {
+			pixels[index * 4 + channel] = Math.max(plane[index], MIN_BACKGROUND_VALUE);
+		}
 	});
 	return { width: board.width, height: board.height, pixels };
 }

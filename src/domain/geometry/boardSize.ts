@@ -6,7 +6,7 @@ const TYPICAL_FOCAL_LENGTH = 26 / 43.3;
 /** The standard deviation of a focal length's logarithm around the typical one. */
 const FOCAL_LENGTH_DEVIATION = 0.3;
 /** The standard deviation of a right angle's cosine, as measured from imprecise corners. */
-const COSINE_DEVIATION = 0.01;
+const COSINE_DEVIATION = 0.02;
 /** Logarithms of the focal length's ratio to the typical one: ultra-wide to 5× telephoto. */
 const FOCAL_SEARCH = { start: -0.8, end: 1.7, step: 0.005 };
 /** Foreshortening by more than this (a 70° tilt) means that the quad is not a rectangle. */
