@@ -27,6 +27,8 @@ interface ScanImageProps {
 	/** Of the frame. The whole board always fits inside it. */
 	aspectRatio?: number;
 	style?: StyleProp<ViewStyle>;
+	/** Called when the file cannot be loaded. */
+	onError?: () => void;
 }
 
 function formatPercent(fraction: number): DimensionValue {
@@ -40,6 +42,7 @@ export function ScanImage({
 	boxes = [],
 	aspectRatio = THUMBNAIL_ASPECT_RATIO,
 	style,
+	onError,
 }: ScanImageProps): ReactElement {
 	const { documentFiles } = useAdapters();
 	const styles = useThemedStyles(themedStyles);
@@ -51,6 +54,11 @@ export function ScanImage({
 		width: formatPercent(Math.min(1, relativeWidth)),
 		height: formatPercent(Math.min(1, 1 / relativeWidth)),
 	};
+
+	function handleError(): void {
+		setFailedPath(path);
+		onError?.();
+	}
 
 	return (
 		<View style={[styles.frame, { aspectRatio }, style]}>
@@ -69,7 +77,7 @@ export function ScanImage({
 						allowDownscaling={!imagePath}
 						recyclingKey={entry.id}
 						accessibilityLabel=""
-						onError={() => setFailedPath(path)}
+						onError={handleError}
 						style={StyleSheet.absoluteFill}
 					/>
 					{boxes.map((box) => (

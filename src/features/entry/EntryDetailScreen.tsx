@@ -57,7 +57,12 @@ function EntryContent({ entry, searchText }: EntryContentProps): ReactElement {
 		<>
 			<EntryHeader entry={entry} actions={actions} />
 			<ScrollView contentContainerStyle={[screenStyles.column, styles.content]}>
-				<EntryImage entry={entry} searchText={searchText} isRotating={actions.isRotating} />
+				<EntryImage
+					key={entry.imagePath}
+					entry={entry}
+					searchText={searchText}
+					isRotating={actions.isRotating}
+				/>
 				<EntryHeading entry={entry} searchText={searchText} />
 				<RecognizedTextSection entry={entry} searchText={searchText} actions={actions} />
 				<AiPanel entryId={entry.id} />

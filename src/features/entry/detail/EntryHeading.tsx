@@ -26,6 +26,7 @@ export function EntryHeading({ entry, searchText }: EntryHeadingProps): ReactEle
 	const navigation = useNavigation();
 	const showGrid = useArchiveView((view) => view.showGrid);
 	const { title, category, tags } = entry;
+	const dateText = formatDateTime(entry.createdAt);
 	const categoryName = category?.name ?? t("common.uncategorised");
 	const categoryFilter: CategoryFilter = category
 		? { kind: "category", categoryId: category.id }
@@ -44,9 +45,11 @@ export function EntryHeading({ entry, searchText }: EntryHeadingProps): ReactEle
 				text={title}
 				ranges={findHighlightRanges(title, searchText)}
 			/>
-			<Text variant="label" color="textSecondary">
-				{formatDateTime(entry.createdAt)}
-			</Text>
+			{dateText !== title && (
+				<Text variant="label" color="textSecondary">
+					{dateText}
+				</Text>
+			)}
 			<View style={styles.labels}>
 				<Chip
 					label={categoryName}

@@ -1,9 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import ImageOff from "lucide-react-native/icons/image-off";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ScanImage } from "@/components/entries/ScanImage";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
 import { Spinner } from "@/components/ui/Spinner";
 import { Touchable } from "@/components/ui/Touchable";
@@ -25,10 +28,22 @@ interface EntryImageProps {
 export function EntryImage({ entry, searchText, isRotating }: EntryImageProps): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
+	const [isMissing, setIsMissing] = useState(false);
 	const window = useWindowDimensions();
 	const frameWidth = Math.min(window.width, SIZES.contentMaxWidth) - 2 * SPACING.gutter;
 	const minAspectRatio = frameWidth / (window.height * MAX_WINDOW_HEIGHT_FRACTION);
 
+	if (isMissing) {
+		return (
+			<Card>
+				<EmptyState
+					icon={ImageOff}
+					title={t("common.imageMissing")}
+					message={t("entry.imageMissingMessage")}
+				/>
+			</Card>
+		);
+	}
 	return (
 		<Touchable
 			aria-label={t("entry.viewFullScreen")}
@@ -38,6 +53,7 @@ export function EntryImage({ entry, searchText, isRotating }: EntryImageProps): 
 			<ScanImage
 				entry={entry}
 				imagePath={entry.imagePath}
+				onError={() => setIsMissing(true)}
 				boxes={findHighlightBoxes(entry.wordBoxes, searchText)}
 				aspectRatio={Math.max(
 					minAspectRatio,

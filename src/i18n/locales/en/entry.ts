@@ -21,6 +21,7 @@ export const entry = {
 	notFoundMessage: "It is no longer in your archive.",
 	backToArchive: "Back to archive",
 	viewFullScreen: "View full screen",
+	imageMissingMessage: "The rest of this scan is safe. An earlier backup may still have the image.",
 	showCategory: "Show scans in {{name}}",
 	showTag: "Show scans tagged {{name}}",
 	copyText: "Copy text",
