@@ -1,5 +1,5 @@
 import { fitLine, type Line } from "./line";
-import { getRampValue } from "./ramp";
+import { getRampValue, interpolate } from "./ramp";
 import { CHANCE_LENGTH, isAlongLine, type Segment } from "./segments";
 
 interface WeightedLine {
@@ -8,7 +8,7 @@ interface WeightedLine {
 }
 
 /** In pixels. Under the width of a thin frame, so that its two edges stay separate lines. */
-const MAX_JOIN_DISTANCE = 1.5;
+const MAX_JOIN_DISTANCE = 1.8;
 /** Later seeds are too short to give a line an accurate direction. */
 const MAX_SEED_COUNT = 100;
 /** The quad search grows with the fourth power of this. */
@@ -23,7 +23,7 @@ function getSegmentWeight({ length, contrast, boundaryScore, step }: Segment): n
 		(length - CHANCE_LENGTH) *
 		Math.sqrt(getRampValue(contrast, 0, FULL_WEIGHT_CONTRAST)) *
 		Math.max(step.leftPlausibility, step.rightPlausibility) ** 2 *
-		(STROKE_WEIGHT + (1 - STROKE_WEIGHT) * boundaryScore)
+		interpolate(STROKE_WEIGHT, 1, boundaryScore)
 	);
 }
 

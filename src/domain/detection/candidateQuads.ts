@@ -30,37 +30,48 @@ function isRatioWithin(first: number, second: number, maxRatio: number): boolean
 	return first <= second * maxRatio && second <= first * maxRatio;
 }
 
+/** Half the cross product of the diagonals. */
+function getQuadArea(corners: Quad): number {
+	const firstX = corners[2].x - corners[0].x;
+	const firstY = corners[2].y - corners[0].y;
+	return (firstX * (corners[3].y - corners[1].y) - firstY * (corners[3].x - corners[1].x)) / 2;
+}
+
 /** Returns null for a shape that no photographed board has. */
 function createCandidate(
-	a: Side,
-	b: Side,
-	c: Side,
-	d: Side,
+	first: Side,
+	second: Side,
+	third: Side,
+	fourth: Side,
 	imageArea: number,
 ): CandidateQuad | null {
 	const borderCount =
-		+a.line.isImageBorder + +b.line.isImageBorder + +c.line.isImageBorder + +d.line.isImageBorder;
+		+first.line.isImageBorder +
+		+second.line.isImageBorder +
+		+third.line.isImageBorder +
+		+fourth.line.isImageBorder;
 	const isPlausible =
 		borderCount <= MAX_BORDER_COUNT &&
-		isRatioWithin(a.length, c.length, MAX_TAPER) &&
-		isRatioWithin(b.length, d.length, MAX_TAPER) &&
-		isRatioWithin(a.length + c.length, b.length + d.length, MAX_ASPECT_RATIO);
+		isRatioWithin(first.length, third.length, MAX_TAPER) &&
+		isRatioWithin(second.length, fourth.length, MAX_TAPER) &&
+		isRatioWithin(first.length + third.length, second.length + fourth.length, MAX_ASPECT_RATIO);
 	if (!isPlausible) return null;
-	const corners: Quad = [a.start.point, b.start.point, c.start.point, d.start.point];
+	const corners: Quad = [
+		first.start.point,
+		second.start.point,
+		third.start.point,
+		fourth.start.point,
+	];
 	const area = getQuadArea(corners) / imageArea;
 	if (area < MIN_AREA) return null;
 	// The geometric mean, so that three good sides cannot make up for a missing one.
-	const support = (a.support * b.support * c.support * d.support) ** 0.25;
+	const support = (first.support * second.support * third.support * fourth.support) ** 0.25;
 	return {
 		corners,
-		sides: [a, b, c, d],
+		sides: [first, second, third, fourth],
 		borderCount,
 		outlineScore: support * area ** AREA_EXPONENT,
 	};
-}
-
-function getQuadArea(q: Quad): number {
-	return ((q[2].x - q[0].x) * (q[3].y - q[1].y) - (q[2].y - q[0].y) * (q[3].x - q[1].x)) / 2;
 }
 
 /** Finds the cycles of four sides that start with `first`, each from its lowest line index only. */

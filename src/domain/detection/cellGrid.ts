@@ -59,22 +59,27 @@ function readCell(
 		grid.hasWriting[cellIndex] = 1;
 }
 
-function markRoughCells({
-	columnCount,
-	luminance,
-	blueYellow,
-	isRough,
-	hasWriting,
-}: CellGrid): void {
-	const cellCount = luminance.length;
-	const isChanged = (index: number, neighborIndex: number): boolean =>
-		Math.abs(luminance[index] - luminance[neighborIndex]) +
-			Math.abs(blueYellow[index] - blueYellow[neighborIndex]) >
-		MIN_ROUGH_CHANGE * (luminance[index] + BLACK_OFFSET);
+/** The colour difference between two cells' surfaces, relative to the luminance of the first. */
+export function getSurfaceChange(
+	{ luminance, blueYellow }: CellGrid,
+	firstIndex: number,
+	secondIndex: number,
+): number {
+	const difference =
+		Math.abs(luminance[firstIndex] - luminance[secondIndex]) +
+		Math.abs(blueYellow[firstIndex] - blueYellow[secondIndex]);
+	return difference / (luminance[firstIndex] + BLACK_OFFSET);
+}
+
+function markRoughCells(grid: CellGrid): void {
+	const { columnCount, isRough, hasWriting } = grid;
+	const cellCount = isRough.length;
 	for (let index = 0; index < cellCount; index++) {
+		const rightIndex = (index + 1) % columnCount > 0 ? index + 1 : index;
+		const belowIndex = index + columnCount < cellCount ? index + columnCount : index;
 		if (
-			((index + 1) % columnCount > 0 && isChanged(index, index + 1)) ||
-			(index + columnCount < cellCount && isChanged(index, index + columnCount))
+			getSurfaceChange(grid, index, rightIndex) > MIN_ROUGH_CHANGE ||
+			getSurfaceChange(grid, index, belowIndex) > MIN_ROUGH_CHANGE
 		) {
 			isRough[index] = 1;
 			hasWriting[index] = 0;

@@ -1,5 +1,5 @@
 import type { Point, Quad } from "@/domain/geometry/quad";
-import { CELL_SIZE, type CellGrid, getCellIndex } from "./cellGrid";
+import { CELL_SIZE, type CellGrid, getCellIndex, getSurfaceChange } from "./cellGrid";
 
 /** About one ray for each line of handwriting. */
 const RAYS_PER_SIDE = 12;
@@ -17,30 +17,43 @@ const WRITING_CELL_COUNT = 2;
 const STRAY_FRACTION = 0.04;
 /** Per side that has writing beyond its whole length. */
 const CUT_PENALTY = 0.8;
+/** A shadow or glare changes a surface's luminance by up to this factor. */
+const MAX_SHADOW_RATIO = 1.7;
+/** A shadow or glare changes a surface's blue-yellow value, relative to luminance, by less. */
+const MAX_SHADOW_TINT_CHANGE = 0.05;
+
+function isShadowEdge(
+	{ luminance, blueYellow }: CellGrid,
+	firstIndex: number,
+	secondIndex: number,
+): boolean {
+	const first = luminance[firstIndex];
+	const second = luminance[secondIndex];
+	return (
+		Math.max(first, second) < MAX_SHADOW_RATIO * Math.min(first, second) &&
+		Math.abs(blueYellow[firstIndex] / first - blueYellow[secondIndex] / second) <
+			MAX_SHADOW_TINT_CHANGE
+	);
+}
 
 /** Counts the cells with writing from `origin` outwards, for as long as the inside surface continues. */
 function countWritingAlongRay(grid: CellGrid, origin: Point, outward: Point): number {
 	const getCellAt = (distance: number): number =>
 		getCellIndex(grid, origin.x + outward.x * distance, origin.y + outward.y * distance);
-	const insideIndex = getCellAt(-RAY_START_DEPTH);
-	if (insideIndex < 0) return 0;
-	let luminance = grid.luminance[insideIndex];
-	let blueYellow = grid.blueYellow[insideIndex];
+	let surfaceIndex = getCellAt(-RAY_START_DEPTH);
+	if (surfaceIndex < 0) return 0;
 	let skippedCount = 0;
 	let writingCount = 0;
 	for (let distance = CELL_SIZE; distance < RAY_LENGTH; distance += CELL_SIZE) {
 		const index = getCellAt(distance);
 		if (index < 0 || skippedCount > MAX_SKIPPED_CELL_COUNT) break;
-		const change =
-			Math.abs(grid.luminance[index] - luminance) + Math.abs(grid.blueYellow[index] - blueYellow);
-		if (change > MAX_SURFACE_CHANGE * luminance) {
+		const isAcrossShadow = distance === CELL_SIZE && isShadowEdge(grid, surfaceIndex, index);
+		if (!isAcrossShadow && getSurfaceChange(grid, surfaceIndex, index) > MAX_SURFACE_CHANGE) {
 			skippedCount++;
 			continue;
 		}
 		skippedCount = 0;
-		// A running mean follows gradual changes of light.
-		luminance = (luminance + grid.luminance[index]) / 2;
-		blueYellow = (blueYellow + grid.blueYellow[index]) / 2;
+		surfaceIndex = index;
 		// The first cell may hold the side's own edge.
 		if (distance > CELL_SIZE) writingCount += grid.hasWriting[index];
 	}

@@ -12,7 +12,7 @@ import { selectBoard } from "./selectBoard";
 import { buildSideGraph } from "./sideGraph";
 import { createSideLines } from "./sideLines";
 
-/** The image size that the stages' pixel distances assume. Hermes handles it in a fifth of a second. */
+/** The image size that the stages' pixel distances assume. Time grows in proportion to it. */
 const DETECTION_PIXEL_COUNT = 320 * 240;
 
 /** The long edge to which a photo of this size is reduced for `detectBoardCorners`. */

@@ -15,7 +15,7 @@ const SKEW_TOLERANCE = 0.12;
 /** Mild, because the focal length is a guess. */
 const SKEW_PENALTY = 1;
 /** Users aim at the board. Applies to the squared offset, so a small offset costs nothing. */
-const OFFSET_PENALTY = 2;
+const OFFSET_PENALTY = 2.5;
 
 function getCrossProduct(first: Vector, second: Vector): Vector {
 	return {

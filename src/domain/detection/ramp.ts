@@ -2,3 +2,7 @@
 export function getRampValue(value: number, zeroAt: number, oneAt: number): number {
 	return Math.max(0, Math.min(1, (value - zeroAt) / (oneAt - zeroAt)));
 }
+
+export function interpolate(start: number, end: number, fraction: number): number {
+	return start + (end - start) * fraction;
+}

@@ -14,7 +14,7 @@ import { measureSurfaceStep, type SurfaceStep } from "./surfaceStep";
 
 /** A straight piece of an edge. */
 export interface Segment extends EdgeChain {
-	/** Its origin is the segment's centre. */
+	/** Its origin is the centroid of `points`. */
 	readonly line: Line;
 	readonly start: Point;
 	readonly end: Point;
@@ -30,6 +30,8 @@ const MAX_CHORD_DISTANCE = 1.5;
 const MAX_SEGMENT_COUNT = 300;
 /** Noise in the surface step's height, in levels. */
 const STEP_NOISE = 2;
+/** A surface step of this many levels is well above that noise. */
+const CLEAR_STEP = 6;
 /** Up to this fraction of the edge's contrast, a surface step is only the blur of a stroke. */
 const STROKE_STEP_RATIO = 0.15;
 /** From this fraction of the edge's contrast, the surface has changed. */
@@ -77,7 +79,7 @@ function createSegment({ points, contrast }: EdgeChain, planes: ColorPlanes): Se
 		boundaryScore: getRampValue(
 			step.height,
 			STROKE_STEP_RATIO * contrast + STEP_NOISE,
-			BOUNDARY_STEP_RATIO * contrast + 3 * STEP_NOISE,
+			BOUNDARY_STEP_RATIO * contrast + CLEAR_STEP,
 		),
 	};
 }

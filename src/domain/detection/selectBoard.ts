@@ -2,10 +2,12 @@ import type { Quad, Size } from "@/domain/geometry/quad";
 import type { CandidateQuad } from "./candidateQuads";
 import type { CellGrid } from "./cellGrid";
 import { scoreCompleteness } from "./completenessScore";
+import { isDrawnBox } from "./drawnBox";
 import { type SurfaceBoundary, scoreEnclosure } from "./enclosureScore";
 import { fitCornersToImage } from "./fitCornersToImage";
 import { scoreInterior } from "./interiorScore";
 import { scorePose } from "./poseScore";
+import { interpolate } from "./ramp";
 
 /** What the earlier stages found in the image. */
 export interface Scene {
@@ -15,6 +17,7 @@ export interface Scene {
 }
 
 interface ScoredBoard {
+	readonly candidate: CandidateQuad;
 	readonly corners: Quad;
 	readonly score: number;
 	/** The score from which this board is reported. */
@@ -36,20 +39,19 @@ function scoreCandidate(
 ): ScoredBoard | null {
 	let score = candidate.outlineScore * scorePose(candidate, scene.size);
 	if (score <= bestScore) return null;
-	score *= scoreEnclosure(candidate, scene.boundaries);
-	if (score <= bestScore) return null;
 	const { surfaceScore, writingScore } = scoreInterior(scene.grid, candidate.corners);
 	score *= surfaceScore;
+	if (score <= bestScore) return null;
+	score *= scoreEnclosure(candidate, scene.boundaries);
 	if (score <= bestScore) return null;
 	const corners = fitCornersToImage(candidate.corners, scene.size);
 	if (!corners) return null;
 	score *= scoreCompleteness(scene.grid, corners);
 	if (score <= bestScore) return null;
 	const requiredScore =
-		MIN_BLANK_SCORE +
-		(MIN_WRITTEN_SCORE - MIN_BLANK_SCORE) * writingScore +
+		interpolate(MIN_BLANK_SCORE, MIN_WRITTEN_SCORE, writingScore) +
 		BORDER_SCORE_MARGIN * candidate.borderCount;
-	return { corners, score, requiredScore };
+	return { candidate, corners, score, requiredScore };
 }
 
 /** Returns the best of `candidates`, given by descending `outlineScore`, or null if it is doubtful. */
@@ -60,5 +62,6 @@ export function selectBoard(candidates: readonly CandidateQuad[], scene: Scene):
 		if (candidate.outlineScore <= bestScore) break;
 		best = scoreCandidate(candidate, scene, bestScore) ?? best;
 	}
-	return best && best.score >= best.requiredScore ? best.corners : null;
+	if (!best || best.score < best.requiredScore) return null;
+	return isDrawnBox(best.candidate, scene.grid) ? null : best.corners;
 }

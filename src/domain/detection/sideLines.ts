@@ -1,6 +1,6 @@
 import type { Size } from "@/domain/geometry/quad";
-import { getTurnCosine, type Line, projectOntoLine, reverseLine } from "./line";
-import { getRampValue } from "./ramp";
+import { getSignedDistance, getTurnCosine, type Line, projectOntoLine, reverseLine } from "./line";
+import { getRampValue, interpolate } from "./ramp";
 import { isAlongLine, type Segment } from "./segments";
 
 /** A directed line that may carry a side of the board, which would lie on its right. */
@@ -11,7 +11,9 @@ export interface SideLine extends Line {
 }
 
 /** In pixels. Allows for lens distortion and curled paper. */
-const MAX_SUPPORT_DISTANCE = 2.2;
+const FULL_SUPPORT_DISTANCE = 2;
+/** In pixels. The ragged outline of a stack of sheets or a torn edge gives partial support. */
+const MAX_SUPPORT_DISTANCE = 6;
 /** Resolution of the support along a line, in pixels. */
 const BIN_LENGTH = 2;
 /** Edge tracing stops about this many pixels before a corner or a crossing. */
@@ -28,13 +30,21 @@ const STROKE_SUPPORT = 0.7;
 const DARKER_INSIDE_SUPPORT = 0.75;
 /** The image's border stands in for a side that is out of frame, and loses to any visible side. */
 const BORDER_SUPPORT = 0.39;
+/** In image diagonals: no corner, even one out of frame, is further from the origin of its line. */
+const MAX_POSITION_RATIO = 1.25;
 
-function getSegmentSupport({ line, contrast, step, boundaryScore }: Segment, side: Line): number {
+function getSegmentSupport(segment: Segment, side: Line): number {
+	const { line, contrast, step, boundaryScore } = segment;
 	const isInsideOnRight = getTurnCosine(line, side) > 0;
+	const distance = Math.max(
+		Math.abs(getSignedDistance(side, segment.start)),
+		Math.abs(getSignedDistance(side, segment.end)),
+	);
 	const boundarySupport = isInsideOnRight === step.isRightWhiter ? 1 : DARKER_INSIDE_SUPPORT;
 	return (
-		(FAINT_SUPPORT + (1 - FAINT_SUPPORT) * getRampValue(contrast, 0, CLEAR_CONTRAST)) *
-		(STROKE_SUPPORT + (boundarySupport - STROKE_SUPPORT) * boundaryScore) *
+		interpolate(FAINT_SUPPORT, 1, getRampValue(contrast, 0, CLEAR_CONTRAST)) *
+		interpolate(STROKE_SUPPORT, boundarySupport, boundaryScore) *
+		getRampValue(distance, MAX_SUPPORT_DISTANCE, FULL_SUPPORT_DISTANCE) *
 		Math.sqrt(isInsideOnRight ? step.rightPlausibility : step.leftPlausibility)
 	);
 }
@@ -82,8 +92,7 @@ export function createSideLines(
 	segments: readonly Segment[],
 	size: Size,
 ): SideLine[] {
-	// Beyond the distance from any pixel to any corner, including those outside the image.
-	const maxPosition = 1.25 * Math.hypot(size.width, size.height);
+	const maxPosition = MAX_POSITION_RATIO * Math.hypot(size.width, size.height);
 	return lines
 		.flatMap((line) => {
 			const collinear = segments.filter((segment) =>
