@@ -21,10 +21,9 @@ export function ExportProgress({
 }: ExportProgressProps): ReactElement {
 	const { t } = useTranslation();
 	const total = entryIds.length;
+	const number = Math.floor(completedCount) + 1;
 	const label =
-		completedCount < total
-			? t("exporting.progress", { number: Math.floor(completedCount) + 1, total })
-			: t("exporting.ready");
+		number > total ? t("exporting.ready") : t("exporting.progress", { number, count: total });
 
 	return (
 		<>

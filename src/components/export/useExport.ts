@@ -39,7 +39,7 @@ export function useExport(onShared: (task: ExportTask) => void): ExportControls 
 				entryIds,
 				labels: createDocumentLabels(t, partNumber),
 				signal,
-				onProgress: setCompletedCount,
+				onProgress: (progress) => setCompletedCount(progress.completedCount),
 			}),
 		onSuccess(result, task) {
 			if (result.status === "cancelled" || task.signal.aborted) return;

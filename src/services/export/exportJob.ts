@@ -1,10 +1,8 @@
 import type { DocumentLabels } from "@/domain/export/note";
 import type { Entry, EntryDetail } from "@/domain/models";
-import type { FileStorage } from "@/platform/fileStorage";
+import type { FileStorage, FileWriter } from "@/platform/fileStorage";
 import type { EntryService } from "../entries/entryService";
 import type { ServiceContext } from "../serviceContext";
-
-export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
 
 /** What the writer of one format is given. */
 export interface ExportJob extends ServiceContext {
@@ -12,11 +10,11 @@ export interface ExportJob extends ServiceContext {
 	entryIds: readonly string[];
 	labels: DocumentLabels;
 	/** Creates a file to share, named after `title`. It refuses early when `minByteCount` will not fit. */
-	createFile(
+	createFile<Result>(
 		title: string,
 		minByteCount: number,
-		writeContent: (writeBytes: WriteBytes) => Promise<void>,
-	): Promise<void>;
+		writeContent: (writeBytes: FileWriter["write"]) => Promise<Result>,
+	): Promise<Result>;
 	/** Lets the interface update. Rejects once the export is cancelled. */
 	reportProgress(completedCount: number): Promise<void>;
 }

@@ -71,7 +71,7 @@ describe("sharing", () => {
 	it("reports progress from none to all of the entries", async () => {
 		const counts = [];
 		await shareEntries("pdf", await addEntries("A", "B"), {
-			onProgress: (count) => counts.push(count),
+			onProgress: ({ completedCount }) => counts.push(completedCount),
 		});
 		expect([counts[0], counts.at(-1)]).toEqual([0, 2]);
 	});

@@ -3,6 +3,7 @@ import { type ExportFormat, exceedsLimit, FILE_TYPES } from "@/domain/export/exp
 import { createFileNamer } from "@/domain/export/fileNames";
 import type { DocumentLabels } from "@/domain/export/note";
 import type { SharedFile } from "@/platform/system";
+import { createTask, type TaskOptions } from "../backup/task";
 import type { EntryService } from "../entries/entryService";
 import { writeStreamedFile } from "../files/writeStreamedFile";
 import type { ServiceContext } from "../serviceContext";
@@ -14,8 +15,6 @@ import { writePdf } from "./writePdf";
 const EXPORT_DIRECTORY = "exports";
 /** On Android the receiving app may still be reading a file after the share sheet has closed. */
 const RETENTION_MS = 15 * 60_000;
-/** How long the work may hold the JavaScript thread before touches and progress get a turn. */
-const TIME_SLICE_MS = 40;
 
 const WRITER_BY_FORMAT: Record<ExportFormat, (job: ExportJob) => Promise<ExportSummary>> = {
 	pdf: writePdf,
@@ -24,14 +23,11 @@ const WRITER_BY_FORMAT: Record<ExportFormat, (job: ExportJob) => Promise<ExportS
 	markdown: writeMarkdown,
 };
 
-export interface ExportRequest {
+export interface ExportRequest extends TaskOptions {
 	format: ExportFormat;
 	/** In the order of the output. At least one, and no more than `MAX_ENTRY_COUNTS` allows. */
 	entryIds: readonly string[];
 	labels: DocumentLabels;
-	signal?: AbortSignal;
-	/** Receives the number of finished entries, which may be fractional. */
-	onProgress?: (completedCount: number) => void;
 }
 
 export type ExportResult = ({ status: "shared" } & ExportSummary) | { status: "cancelled" };
@@ -43,33 +39,18 @@ export interface ExportService {
 	deleteExportedFiles(): Promise<void>;
 }
 
-function createProgressReporter({
-	signal,
-	onProgress,
-}: ExportRequest): ExportJob["reportProgress"] {
-	let sliceStartTime = 0;
-	return async (completedCount) => {
-		if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
-			onProgress?.(completedCount);
-			await new Promise((resolve) => setTimeout(resolve, 0));
-			sliceStartTime = Date.now();
-		}
-		if (signal?.aborted) throw new Error("The export's signal was aborted");
-	};
-}
-
 export function createExportService(
 	context: ServiceContext,
 	entryService: EntryService,
 ): ExportService {
-	const { adapters } = context;
+	const { cacheFiles, shareSheet } = context.adapters;
 	const closedAtByDirectory = new Map<string, number>();
 
 	async function deleteExpiredDirectories(): Promise<void> {
 		for (const [directory, closedAt] of closedAtByDirectory) {
 			if (Date.now() - closedAt < RETENTION_MS) continue;
 			closedAtByDirectory.delete(directory);
-			await adapters.cacheFiles.deletePath(directory);
+			await cacheFiles.deletePath(directory);
 		}
 	}
 
@@ -77,7 +58,9 @@ export function createExportService(
 		const { format, entryIds, labels } = request;
 		const { extension, mimeType } = FILE_TYPES[format];
 		const createFileName = createFileNamer(extension, labels.fallbackFileName);
-		const reportProgress = createProgressReporter(request);
+		const task = createTask(request);
+		const reportProgress = (completedCount: number): Promise<void> =>
+			task.yieldControl({ completedCount, totalCount: entryIds.length });
 		const files: SharedFile[] = [];
 
 		const summary = await WRITER_BY_FORMAT[format]({
@@ -89,14 +72,14 @@ export function createExportService(
 			async createFile(title, minByteCount, writeContent) {
 				const fileName = createFileName(title);
 				const path = `${directory}/${fileName}`;
-				await writeStreamedFile(adapters.cacheFiles, path, minByteCount, writeContent);
-				files.push({ uri: adapters.cacheFiles.getUri(path), fileName, mimeType });
+				const result = await writeStreamedFile(cacheFiles, path, minByteCount, writeContent);
+				files.push({ uri: cacheFiles.getUri(path), fileName, mimeType });
+				return result;
 			},
 		});
 		await reportProgress(entryIds.length);
-		request.onProgress?.(entryIds.length);
 
-		const status = await adapters.shareSheet.shareFiles(files);
+		const status = await shareSheet.shareFiles(files);
 		closedAtByDirectory.set(directory, Date.now());
 		return status === "shared" ? { status, ...summary } : { status };
 	}
@@ -113,11 +96,11 @@ export function createExportService(
 			try {
 				return await writeAndShare(request, directory);
 			} catch (error) {
-				await adapters.cacheFiles.deletePath(directory);
+				await cacheFiles.deletePath(directory);
 				if (request.signal?.aborted) return { status: "cancelled" };
 				throw error;
 			}
 		},
-		deleteExportedFiles: () => adapters.cacheFiles.deletePath(EXPORT_DIRECTORY),
+		deleteExportedFiles: () => cacheFiles.deletePath(EXPORT_DIRECTORY),
 	};
 }

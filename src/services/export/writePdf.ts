@@ -2,8 +2,6 @@ import { createTextShaper, type TextShaper } from "@/imaging/textShaper";
 import { type ExportJob, type ExportSummary, readEntries, readImage } from "./exportJob";
 
 export async function writePdf(job: ExportJob): Promise<ExportSummary> {
-	// An inline require keeps the evaluation of pdf-lib and fontkit out of start-up.
-	const { renderPdf }: typeof import("./pdf/renderPdf") = require("./pdf/renderPdf");
 	const { documentFiles, graphics, pdfFonts } = job.adapters;
 	const { labels, reportProgress } = job;
 
@@ -20,10 +18,11 @@ export async function writePdf(job: ExportJob): Promise<ExportSummary> {
 		return textShaper;
 	}
 
-	let missingImageCount = 0;
+	// An inline require keeps the evaluation of pdf-lib and fontkit out of start-up.
+	const { renderPdf }: typeof import("./pdf/renderPdf") = require("./pdf/renderPdf");
 	try {
-		await job.createFile(title, imageByteCount, async (writeBytes) => {
-			missingImageCount = await renderPdf({
+		const missingImageCount = await job.createFile(title, imageByteCount, (writeBytes) =>
+			renderPdf({
 				title,
 				entries,
 				labels,
@@ -32,8 +31,8 @@ export async function writePdf(job: ExportJob): Promise<ExportSummary> {
 				readImage: (entry) => readImage(documentFiles, entry),
 				writeBytes,
 				reportProgress,
-			});
-		});
+			}),
+		);
 		return { missingImageCount };
 	} finally {
 		textShaper?.dispose();

@@ -25,7 +25,8 @@ export const exporting = {
 			hint_other: "One file for your notes app",
 		},
 	},
-	progress: "Scan {{number, number}} of {{total, number}}",
+	progress_one: "Preparing the file",
+	progress_other: "Scan {{number, number}} of {{count, number}}",
 	ready: "Ready to share",
 	overLimit: {
 		pdf: {

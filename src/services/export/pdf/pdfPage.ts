@@ -1,25 +1,32 @@
 import {
 	beginText,
+	concatTransformationMatrix,
+	drawObject,
 	endText,
-	PDFArray,
 	type PDFDocument,
 	type PDFImage,
 	PDFName,
-	PDFRef,
+	type PDFOperator,
+	popGraphicsState,
+	pushGraphicsState,
 	type RGB,
+	rectangle,
 	rgb,
 	setFillingColor,
 	setFontAndSize,
+	setLineWidth,
+	setStrokingColor,
 	setTextMatrix,
 	setTextRenderingMode,
 	showText,
+	stroke,
 	TextRenderingMode,
 } from "pdf-lib";
 import { convertToVisualOrder } from "@/domain/export/textDirection";
 import type { Point, Size } from "@/domain/geometry/quad";
 import type { PdfFont } from "./pdfFont";
 import type { PdfOutput } from "./pdfOutput";
-import { FRAME_COLOR, type TextStyle } from "./pdfStyles";
+import { FRAME_COLOR, FRAME_WIDTH, type TextStyle } from "./pdfStyles";
 
 const FONT_NAME = PDFName.of("Text");
 /** Fractions of a word's height, which make a reader's selection cover the word. */
@@ -63,16 +70,18 @@ function roundLength(points: number): number {
 export function addPdfPage({ document, font, output }: PdfFile, size: Size): PdfPage {
 	const page = document.addPage([size.width, size.height]);
 	page.node.setFontDictionary(FONT_NAME, font.ref);
+	const operators: PDFOperator[] = [];
 
-	function convertToPageSpace({ left, top, width, height }: Rectangle): Size & Point {
-		return { x: left, y: size.height - top - height, width, height };
+	/** Returns the x, y, width and height of `area`, with the origin at the bottom left. */
+	function convertToPageSpace({ left, top, width, height }: Rectangle): number[] {
+		return [left, size.height - top - height, width, height].map(roundLength);
 	}
 
 	function pushText(text: string, mode: TextRenderingMode, scale: Size, origin: Point): void {
 		const [width, height, x, y] = [scale.width, scale.height, origin.x, size.height - origin.y].map(
 			roundLength,
 		);
-		page.pushOperators(
+		operators.push(
 			beginText(),
 			setFontAndSize(FONT_NAME, 1),
 			setTextRenderingMode(mode),
@@ -85,7 +94,7 @@ export function addPdfPage({ document, font, output }: PdfFile, size: Size): Pdf
 	return {
 		...size,
 		drawText(text, { fontSize, baselineOffset, color }, left, top, maxWidth = size.width) {
-			page.pushOperators(setFillingColor(parseColor(color)));
+			operators.push(setFillingColor(parseColor(color)));
 			const scale = {
 				width: Math.min(fontSize, maxWidth / font.measureText(text)),
 				height: fontSize,
@@ -102,17 +111,30 @@ export function addPdfPage({ document, font, output }: PdfFile, size: Size): Pdf
 			pushText(`${convertToVisualOrder(text)} `, TextRenderingMode.Invisible, scale, origin);
 		},
 		async drawImage(image, area) {
-			page.drawImage(image, convertToPageSpace(area));
+			const [x, y, width, height] = convertToPageSpace(area);
+			operators.push(
+				pushGraphicsState(),
+				concatTransformationMatrix(width, 0, 0, height, x, y),
+				drawObject(page.node.newXObject("Image", image.ref)),
+				popGraphicsState(),
+			);
 			await image.embed();
 			await output.flushObject(image.ref);
 		},
 		drawFrame(area) {
-			const border = { borderColor: parseColor(FRAME_COLOR), borderWidth: 0.75 };
-			page.drawRectangle({ ...convertToPageSpace(area), ...border });
+			const [x, y, width, height] = convertToPageSpace(area);
+			operators.push(
+				setStrokingColor(parseColor(FRAME_COLOR)),
+				setLineWidth(FRAME_WIDTH),
+				rectangle(x, y, width, height),
+				stroke(),
+			);
 		},
 		async finishPage() {
-			const contentRefs = page.node.lookup(PDFName.Contents, PDFArray).asArray();
-			for (const ref of contentRefs) if (ref instanceof PDFRef) await output.flushObject(ref);
+			// Not compressed: deflating in JavaScript is slow, and the page's image dwarfs the saving.
+			const contentRef = document.context.register(document.context.stream(operators.join("\n")));
+			page.node.addContentStream(contentRef);
+			await output.flushObject(contentRef);
 		},
 	};
 }

@@ -8,6 +8,7 @@ export const A4_LANDSCAPE: Size = { width: A4_PORTRAIT.height, height: A4_PORTRA
 export const PAGE_MARGIN = 48;
 export const BLOCK_GAP = 14;
 export const FRAME_COLOR = "#D5D4CE";
+export const FRAME_WIDTH = 0.75;
 
 export interface TextStyle extends ShapingStyle {
 	maxLineCount: number;
