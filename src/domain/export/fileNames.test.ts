@@ -9,6 +9,7 @@ it.each([
 	["..", "Scan.pdf"],
 	["../../notes", "notes.pdf"],
 	[".hidden", "hidden.pdf"],
+	["[WIP] plan", "(WIP) plan.pdf"],
 	["CON", "CON_.pdf"],
 	["Łódź 🎉", "Łódź 🎉.pdf"],
 	["a\u202Egpj", "a gpj.pdf"],

@@ -17,7 +17,12 @@ function countDecomposedBytes(text: string): number {
 }
 
 function createBaseName(title: string): string {
-	const safeTitle = title.replace(PATH_SEPARATORS, "-").replace(FORBIDDEN_CHARACTERS, " ");
+	const safeTitle = title
+		.replace(PATH_SEPARATORS, "-")
+		.replace(FORBIDDEN_CHARACTERS, " ")
+		// expo-file-system leaves square brackets unencoded, and java.net.URI rejects them in a path.
+		.replaceAll("[", "(")
+		.replaceAll("]", ")");
 	let baseName = cleanSingleLineText(safeTitle);
 	while (countDecomposedBytes(baseName) > MAX_BASE_NAME_BYTES) {
 		baseName = truncateText(baseName, countCodePoints(baseName) - 1);
