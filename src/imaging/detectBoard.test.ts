@@ -109,6 +109,10 @@ describe("detectBoard", () => {
 		expect(detectScene({ boardColor: "#182848", deskColor: "#d0c8b8", isBlank: true })).toBeNull();
 	});
 
+	it("reports none for a green rectangle", () => {
+		expect(detectScene({ boardColor: "#30e080", deskColor: "#202020", isBlank: true })).toBeNull();
+	});
+
 	it("reports none for scattered discs", () => {
 		const disc = fc.tuple(fc.nat(320), fc.nat(240), fc.integer({ min: 5, max: 40 }), fc.nat(255));
 		fc.assert(

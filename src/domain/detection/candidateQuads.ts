@@ -21,10 +21,10 @@ const MAX_BORDER_COUNT = 2;
 const MAX_TAPER = 2.2;
 /** Trays, shelves and lines of text are more elongated than this. */
 const MAX_ASPECT_RATIO = 4;
-/** A mild preference for size: a board beats a box drawn on it, and loses to no poor large quad. */
+/** A mild preference for size: a board beats a box drawn on it, but not a clearer, smaller board. */
 const AREA_EXPONENT = 0.2;
 /** Ruled paper and tiles give thousands of quads; the board's outline is among the best. */
-const MAX_CANDIDATE_COUNT = 300;
+const MAX_CANDIDATE_COUNT = 200;
 
 function isRatioWithin(first: number, second: number, maxRatio: number): boolean {
 	return first <= second * maxRatio && second <= first * maxRatio;

@@ -5,7 +5,8 @@ import type { Segment } from "./segments";
 export interface CellGrid {
 	readonly columnCount: number;
 	readonly rowCount: number;
-	/** The colour of each cell's lightest pixel, which is the surface without its ink. */
+	/** A cell's lightest pixel shows the surface without its ink. The next two fields are its colour. */
+	readonly lightestPixelIndices: Int32Array;
 	readonly luminance: Int16Array;
 	readonly blueYellow: Int16Array;
 	/** 1 where the surface differs from that of the next cell: texture, or an object's edge. */
@@ -53,6 +54,7 @@ function readCell(
 			}
 		}
 	}
+	grid.lightestPixelIndices[cellIndex] = lightestIndex;
 	grid.luminance[cellIndex] = lightest;
 	grid.blueYellow[cellIndex] = planes.blueYellow[lightestIndex];
 	if (lightest - darkest > MIN_INK_CONTRAST * (lightest + BLACK_OFFSET))
@@ -109,6 +111,7 @@ export function createCellGrid(planes: ColorPlanes, segments: readonly Segment[]
 	const grid: CellGrid = {
 		columnCount,
 		rowCount,
+		lightestPixelIndices: new Int32Array(cellCount),
 		luminance: new Int16Array(cellCount),
 		blueYellow: new Int16Array(cellCount),
 		isRough: new Uint8Array(cellCount),

@@ -27,7 +27,7 @@ export function detectBoardCorners(image: PixelImage): Quad | null {
 	const sideLines = createSideLines(findCandidateLines(segments), segments, image);
 	const candidates = findCandidateQuads(buildSideGraph(sideLines, image), image);
 	return selectBoard(candidates, {
-		size: image,
+		image,
 		grid: createCellGrid(planes, segments),
 		boundaries: findSurfaceBoundaries(segments),
 	});

@@ -1,4 +1,5 @@
-import type { Quad, Size } from "@/domain/geometry/quad";
+import type { Quad } from "@/domain/geometry/quad";
+import type { PixelImage } from "@/domain/pixelImage";
 import type { CandidateQuad } from "./candidateQuads";
 import type { CellGrid } from "./cellGrid";
 import { scoreCompleteness } from "./completenessScore";
@@ -9,9 +10,9 @@ import { scoreInterior } from "./interiorScore";
 import { scorePose } from "./poseScore";
 import { interpolate } from "./ramp";
 
-/** What the earlier stages found in the image. */
+/** The image, and what the earlier stages found in it. */
 export interface Scene {
-	readonly size: Size;
+	readonly image: PixelImage;
 	readonly grid: CellGrid;
 	readonly boundaries: readonly SurfaceBoundary[];
 }
@@ -25,7 +26,7 @@ interface ScoredBoard {
 }
 
 /** Below this, a crop is more often wrong than right. */
-const MIN_WRITTEN_SCORE = 0.3;
+const MIN_WRITTEN_SCORE = 0.31;
 /** Doors, tiles and windows are blank quads too, so a blank board needs a clearer outline. */
 const MIN_BLANK_SCORE = 0.48;
 /** Added for each side that is out of frame, since fewer lines meet by chance more easily. */
@@ -37,14 +38,14 @@ function scoreCandidate(
 	scene: Scene,
 	bestScore: number,
 ): ScoredBoard | null {
-	let score = candidate.outlineScore * scorePose(candidate, scene.size);
+	let score = candidate.outlineScore * scorePose(candidate, scene.image);
 	if (score <= bestScore) return null;
-	const { surfaceScore, writingScore } = scoreInterior(scene.grid, candidate.corners);
+	const { surfaceScore, writingScore } = scoreInterior(scene.image, scene.grid, candidate.corners);
 	score *= surfaceScore;
 	if (score <= bestScore) return null;
 	score *= scoreEnclosure(candidate, scene.boundaries);
 	if (score <= bestScore) return null;
-	const corners = fitCornersToImage(candidate.corners, scene.size);
+	const corners = fitCornersToImage(candidate.corners, scene.image);
 	if (!corners) return null;
 	score *= scoreCompleteness(scene.grid, corners);
 	if (score <= bestScore) return null;

@@ -31,7 +31,7 @@ const TINT_COST = 0.9;
 /** A board in shadow is still about this light. */
 export const PLAUSIBLE_LUMINANCE = 150;
 /** Indoor light tints a white surface up to this much. */
-export const PLAUSIBLE_TINT = 0.25;
+const PLAUSIBLE_TINT = 0.25;
 /** Only a coloured object is tinted this much. */
 const IMPLAUSIBLE_TINT = 0.75;
 
