@@ -84,6 +84,16 @@ describe("whiteboard mode on a grey board", () => {
 	});
 });
 
+describe("whiteboard mode on a crop that is mostly desk", () => {
+	it("keeps red ink on the board", () => {
+		const image = enhanceBoard("rgb(110,80,50)", (fill) => {
+			fill("rgb(220,220,215)", 300, 200, 300, 200);
+			fill("rgb(200,90,80)", 350, 300, 200, 6);
+		});
+		expect(getPixel(image, 450, 303)[1]).toBeLessThan(100);
+	});
+});
+
 describe("greyscale mode", () => {
 	it("turns red ink dark grey", () => {
 		const draw = (fill) => fill("rgb(200,30,30)", 100, 100, 700, 10);

@@ -21,6 +21,7 @@ const TILE_LONG_EDGE = 320;
 export interface BoardPreview {
 	/** Data URIs. */
 	uriByMode: Record<EnhanceMode, string>;
+	aspectRatio: number;
 	problem: PhotoProblem | null;
 }
 
@@ -66,6 +67,7 @@ export function previewBoard(
 				whiteboard: renderTile("whiteboard"),
 				greyscale: renderTile("greyscale"),
 			},
+			aspectRatio: size.width / size.height,
 			problem: findPhotoProblem(readDownscaledPixels(graphics, flatBoard, INSPECTION_LONG_EDGE)),
 		};
 	});

@@ -6,8 +6,8 @@ import { extractChannel } from "./planes";
 
 /** The size of image that the radii here are chosen for. Lighting needs no more detail. */
 export const BACKGROUND_LONG_EDGE = 192;
-/** Removes strokes up to 3% of the board's long edge wide: a thick marker on a pocket board. */
-const STROKE_RADIUS = 3;
+/** Removes strokes up to 5% of the board's long edge wide: a thick marker on a pocket board. */
+const STROKE_RADIUS = 5;
 /** Limits the gain of a division by the background, so that a black surface does not turn white. */
 const MIN_BACKGROUND_VALUE = 56;
 

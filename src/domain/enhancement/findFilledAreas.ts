@@ -9,6 +9,8 @@ const LIT_BOARD_PERCENTILE = 0.7;
 const MIN_SHADOW_BRIGHTNESS = 0.48;
 /** The largest ratio between channels, after white balance, that lighting alone explains. */
 const MAX_LIGHTING_TINT = 1.2;
+/** Ink only absorbs light. A brighter area is the board itself, in a crop that is mostly desk. */
+const MAX_INK_BRIGHTNESS = 1.05;
 /** Lighting changes by less than this fraction from one pixel to the next; an ink edge by more. */
 const MAX_LIGHTING_STEP = 0.035;
 /** Covers the pixels on an area's edge, which mix ink and board. */
@@ -24,6 +26,7 @@ export function findFilledAreas(planes: ColorPlanes, size: Size): Plane {
 		const red = redValue / litRed;
 		const green = greens[index] / litGreen;
 		const blue = blues[index] / litBlue;
+		if ((red + green + blue) / 3 > MAX_INK_BRIGHTNESS) return 0;
 		const brightest = Math.max(red, green, blue);
 		const isTinted = brightest > MAX_LIGHTING_TINT * Math.min(red, green, blue);
 		return Number(isTinted || brightest < MIN_SHADOW_BRIGHTNESS);

@@ -94,7 +94,7 @@ function AdjustContent({ draftId }: { draftId: string }): ReactElement {
 				/>
 				<EnhanceModePicker
 					selectedMode={adjustments.enhanceMode}
-					uriByMode={preview?.uriByMode}
+					preview={preview}
 					onSelect={(enhanceMode) => changeAdjustments({ enhanceMode })}
 				/>
 			</ScrollView>

@@ -53,6 +53,7 @@ export function CornerHandle({
 	const panGesture = Gesture.Pan()
 		.minDistance(0)
 		.onBegin(() => {
+			"worklet";
 			if (draggedIndex.get() !== null) return;
 			draggedIndex.set(index);
 			drag.set({ start: corners.get()[index], corners: corners.get() });
@@ -60,6 +61,7 @@ export function CornerHandle({
 			scheduleOnRN(playEffect, "selection");
 		})
 		.onUpdate(({ translationX: x, translationY: y }) => {
+			"worklet";
 			if (draggedIndex.get() !== index) return;
 			const { start, corners: lastCorners } = drag.get();
 			const target = translateCorner(layout, quarterTurns.get(), start, { x, y });
@@ -68,6 +70,7 @@ export function CornerHandle({
 			jumpToCorners(movedCorners);
 		})
 		.onFinalize(() => {
+			"worklet";
 			if (draggedIndex.get() !== index) return;
 			draggedIndex.set(null);
 			scheduleOnRN(onChange, drag.get().corners);

@@ -5,6 +5,7 @@ import { DraftPhoto } from "@/components/drafts/DraftPhoto";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { ENHANCE_MODES, type EnhanceMode } from "@/domain/models";
+import type { BoardPreview } from "@/imaging/previewBoard";
 import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
 import { RADII } from "@/theme/tokens";
 
@@ -12,16 +13,21 @@ import { RADII } from "@/theme/tokens";
 const TILE_HEIGHT_FRACTION = 0.095;
 const RING_WIDTH = 2.5;
 
+/** A board of about the tile's shape fills it. Any other is shown whole. */
+function getContentFit({ aspectRatio }: BoardPreview): "cover" | "contain" {
+	return aspectRatio > 1.2 && aspectRatio < 1.7 ? "cover" : "contain";
+}
+
 interface EnhanceModePickerProps {
 	selectedMode: EnhanceMode;
 	/** Undefined until the first previews are drawn. */
-	uriByMode: Record<EnhanceMode, string> | undefined;
+	preview: BoardPreview | undefined;
 	onSelect: (mode: EnhanceMode) => void;
 }
 
 export function EnhanceModePicker({
 	selectedMode,
-	uriByMode,
+	preview,
 	onSelect,
 }: EnhanceModePickerProps): ReactElement {
 	const { t } = useTranslation();
@@ -41,7 +47,9 @@ export function EnhanceModePicker({
 				>
 					<View style={[styles.ring, mode === selectedMode && styles.selectedRing]}>
 						<View style={[styles.tile, { height }]}>
-							{uriByMode && <DraftPhoto uri={uriByMode[mode]} contentFit="cover" />}
+							{preview && (
+								<DraftPhoto uri={preview.uriByMode[mode]} contentFit={getContentFit(preview)} />
+							)}
 						</View>
 					</View>
 					<Text

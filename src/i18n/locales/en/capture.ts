@@ -22,7 +22,7 @@ export const capture = {
 		},
 	},
 	unreadableTitle: "Couldn't read that photo",
-	unreadableMessage: "The file is empty, damaged or not a picture. Choose another one.",
+	unreadableMessage: "It may be empty, damaged or not a picture. Choose another one.",
 	captureFailedTitle: "Couldn't get the photo",
 	captureFailedMessage: "Nothing was saved, so don't wipe the board yet. Try again.",
 	adjust: {
@@ -36,7 +36,7 @@ export const capture = {
 		status: {
 			detecting: "Finding the board…",
 			found: "Board found",
-			notFound: "No board found. Drag the corners.",
+			notFound: "No board found.\nDrag the corners.",
 		},
 		corners: {
 			topLeft: "Top-left corner",
