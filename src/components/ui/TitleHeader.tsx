@@ -13,7 +13,7 @@ export function TitleHeader({ title, subtitle, children }: TitleHeaderProps): Re
 	return (
 		<View style={styles.header}>
 			<View style={styles.titles}>
-				<Text role="heading" variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit>
+				<Text role="heading" variant="screenTitle">
 					{title}
 				</Text>
 				<Text variant="label" color="textSecondary" style={styles.subtitle}>
