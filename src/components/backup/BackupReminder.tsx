@@ -24,8 +24,8 @@ export function BackupReminder(): ReactElement {
 				<Notice
 					icon={Archive}
 					iconColor="warning"
-					title={t("backup.reminder.title", { count: entryCount })}
-					message={t("backup.reminder.message")}
+					title={t("backup.reminder.title")}
+					message={t("backup.reminder.message", { count: entryCount })}
 				>
 					<Button
 						variant="pill"

@@ -27,6 +27,20 @@ function createTextSchema(maxLength: number): z.ZodString {
 		.refine((text) => text.length <= maxLength || countCodePoints(text) <= maxLength);
 }
 
+type ManifestWordBox = [text: string, x: number, y: number, width: number, height: number];
+
+function isWordBox(value: unknown): boolean {
+	return (
+		Array.isArray(value) &&
+		value.length === 5 &&
+		value.every((item, index) => (index === 0 ? typeof item === "string" : Number.isFinite(item)))
+	);
+}
+
+/** Word boxes are most of a manifest, and `z.tuple` would copy each one. */
+const wordBoxesSchema = z.custom<ManifestWordBox[]>(
+	(value) => Array.isArray(value) && value.every(isWordBox),
+);
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
 const timestampSchema = z.int().min(-MAX_TIMESTAMP).max(MAX_TIMESTAMP);
 
@@ -51,7 +65,7 @@ export const RECORD_SCHEMAS = {
 		ocrText: createTextSchema(MAX_OCR_TEXT_LENGTH),
 		ocrStatus: z.enum(OCR_STATUSES),
 		ocrEdited: z.boolean(),
-		wordBoxes: z.array(z.tuple([z.string(), z.number(), z.number(), z.number(), z.number()])),
+		wordBoxes: wordBoxesSchema,
 		createdAt: timestampSchema,
 		updatedAt: timestampSchema,
 	}),

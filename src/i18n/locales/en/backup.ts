@@ -2,7 +2,7 @@ import type { BackupErrorCode } from "@/domain/backup/backupError";
 import { MAX_BACKUP_ENTRY_COUNT } from "@/domain/backup/backupLimits";
 
 const USE_ANOTHER_COPY = "Try another copy, or make a new backup.";
-const CHOOSE_BACKUP = "Choose a file named like “Wipeproof backup … .zip”.";
+const CHOOSE_BACKUP = "A backup's name starts with “Wipeproof backup”.";
 
 const errors = {
 	emptyFile: {
@@ -75,8 +75,8 @@ export const backup = {
 	missingImages_other: "{{count, number}} scans have a missing image",
 
 	reminder: {
-		title: "{{count, number}} scans aren't backed up",
-		message: "This phone has the only copy.",
+		title: "Time to back up",
+		message: "{{count, number}} new scans",
 		action: "Back up",
 		dismiss: "Dismiss backup reminder",
 	},
@@ -101,7 +101,7 @@ export const backup = {
 		missingImagesMessage: "It was already missing when this backup was made.",
 		chooseMode: "How to restore",
 		merge: "Merge",
-		mergeHint_zero: "Keeps your scans. None in this backup is new.",
+		mergeHint_zero: "Keeps your scans and adds none",
 		mergeHint_one: "Keeps your scans and adds {{count}} new one",
 		mergeHint_other: "Keeps your scans and adds {{count, number}} new ones",
 		replace: "Replace",
