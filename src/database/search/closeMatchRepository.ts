@@ -7,6 +7,7 @@ import {
 	createParameterList,
 	type IndexLookup,
 	joinTermExpressions,
+	listCandidateSelects,
 	listTextOnlyTerms,
 	type MatchKey,
 	type ParameterList,
@@ -53,11 +54,10 @@ function createLookup({ terms, exactTerms }: CloseQuery, titleScore: number): In
 
 /** False for a candidate that cannot match `term`, which keeps its text out of JavaScript. */
 function buildCandidateCondition(term: ResolvedTerm, parameters: ParameterList): string {
-	const condition = buildTermCondition(term, parameters);
-	if (!isTolerant(term)) return condition;
+	if (!isTolerant(term)) return buildTermCondition(term, parameters);
 	if (term.labels.length === 0) return "TRUE";
-	const expression = parameters.bind(buildTermExpression(term, "anywhere"));
-	return `(${condition} OR +candidate_key IN (SELECT rowid FROM search_text_index(${expression})))`;
+	const lookup = { textExpression: buildTermExpression(term, "anywhere"), labels: term.labels };
+	return `+candidate_key IN (${listCandidateSelects(lookup, parameters).join(" UNION ALL ")})`;
 }
 
 function listCandidates(
@@ -71,7 +71,7 @@ function listCandidates(
 	return reader.query(
 		`SELECT candidate_key AS recencyKey, title, body, '' || ${termFlags.join(" || ")} AS termFlags
 		FROM ${buildCandidateSource(createLookup(query, titleScore), query.filter, recencyKey, parameters)}
-		WHERE NOT (${buildMatchCondition(query.exactTerms, parameters)}) AND ${conditions.join(" AND ")}
+		WHERE ${conditions.join(" AND ")} AND NOT (${buildMatchCondition(query.exactTerms, parameters)})
 		ORDER BY candidate_key DESC LIMIT ${BATCH_SIZE}`,
 		parameters.values,
 	);

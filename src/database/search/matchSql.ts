@@ -57,15 +57,16 @@ export function listTextOnlyTerms(terms: readonly ResolvedTerm[]): ResolvedTerm[
 	return terms.filter(({ labels }) => labels.length === 0);
 }
 
-/** The table-valued functions whose rowids are the candidates of `lookup`. */
-export function listIndexTables(
+/** One SELECT for each index that `lookup` uses. Its candidates are their union. */
+export function listCandidateSelects(
 	{ textExpression, labels }: IndexLookup,
 	{ bind }: ParameterList,
 ): string[] {
-	const textTable = `search_text_index(${bind(textExpression)})`;
-	if (labels.length === 0) return [textTable];
+	const select = "SELECT rowid AS candidate_key FROM";
+	const textSelect = `${select} search_text_index(${bind(textExpression)})`;
+	if (labels.length === 0) return [textSelect];
 	const labelTokens = labels.map(({ token }) => token);
-	return [textTable, `search_label_index(${bind(joinExpressions(labelTokens, "OR"))})`];
+	return [textSelect, `${select} search_label_index(${bind(joinExpressions(labelTokens, "OR"))})`];
 }
 
 /**
@@ -83,9 +84,8 @@ export function buildCandidateSource(
 	const filterCondition = isFilterActive(filter)
 		? `AND +rowid IN (SELECT rowid FROM search_label_index(${bind(buildFilterExpression(filter))}))`
 		: "";
-	const selects = listIndexTables(lookup, parameters).map(
-		(table) => `SELECT rowid AS candidate_key FROM ${table}
-			WHERE rowid < CAST(${bind(beforeKey)} AS INTEGER) ${filterCondition}`,
+	const selects = listCandidateSelects(lookup, parameters).map(
+		(select) => `${select} WHERE rowid < CAST(${bind(beforeKey)} AS INTEGER) ${filterCondition}`,
 	);
 	// Without a LIMIT, SQLite drops the subquery's ORDER BY and sorts the whole union.
 	const union = `${selects.join(" UNION ")} ORDER BY 1 DESC LIMIT -1`;

@@ -3,7 +3,7 @@ import {
 	createParameterList,
 	type IndexLookup,
 	joinTermExpressions,
-	listIndexTables,
+	listCandidateSelects,
 	listTextOnlyTerms,
 	type ResolvedTerm,
 } from "./matchSql";
@@ -59,7 +59,7 @@ async function findSelectiveLookup(
 	const parameters = createParameterList();
 	const lookups = terms.map((term) => createLookup([term], 0));
 	const counts = lookups.map((lookup, index) => {
-		const selects = listIndexTables(lookup, parameters).map((table) => `SELECT 1 FROM ${table}`);
+		const selects = listCandidateSelects(lookup, parameters);
 		return `SELECT ${index} AS termIndex, count(*) AS candidateCount
 			FROM (${selects.join(" UNION ALL ")} LIMIT ${MAX_SORTED_CANDIDATE_COUNT + 1})`;
 	});

@@ -9,7 +9,7 @@ const BATCH_SIZE = 250;
 /** Erasing one document in place takes about as long as rewriting the index of this many. */
 const SECURE_DELETE_COST = 200;
 
-const MERGED_PAGES_PER_WRITE = 64;
+const MERGED_PAGES_PER_TEXT = 256;
 
 interface StaleCounts {
 	textCount: number;
@@ -113,7 +113,7 @@ async function refreshTexts(
 	if (documentCount >= inPlaceCost) {
 		await replaceStaleDocuments(transaction, removedCount > 0);
 		// A lookup seeks in every segment, and each transaction adds one.
-		await runIndexCommand(transaction, "merge", MERGED_PAGES_PER_WRITE);
+		await runIndexCommand(transaction, "merge", textCount * MERGED_PAGES_PER_TEXT);
 		return;
 	}
 	const isEveryDocumentStale = documentCount === removedCount;

@@ -27,6 +27,13 @@ const DIGIT = /\p{N}/u;
 const ALPHANUMERICS = /[\p{L}\p{M}\p{N}]/gu;
 const INNER_PUNCTUATION = /(?<=\p{L})['.-](?=[\p{L}\p{N}])/gu;
 
+/** A run of these is a phrase, not a split word: "me at" is not "meat". */
+const STOP_WORDS = new Set(
+	"a am an and as at be by do for go he i if in is it me my no not of on or so the to up us we".split(
+		" ",
+	),
+);
+
 export interface CloseMatcher {
 	/** A matching text has one of `spellings` in the skeleton of a word, or one of `keys`. */
 	spellings: string[];
@@ -52,6 +59,15 @@ function buildMisreadingExpression(word: string, length: number): RegExp {
 	return new RegExp(patterns.join("|"), "gu");
 }
 
+function isPlausibleMisreading(word: string, matchedText: string): boolean {
+	// "100" is not "loo", and "boss" is not "8055".
+	if (!(LETTER.test(word) ? LETTER : DIGIT).test(matchedText)) return false;
+	const parts = matchedText.split(" ");
+	const skeleton = createSkeleton(matchedText);
+	if (parts.length === 1) return hasLength(skeleton, MIN_LOOK_ALIKE_LENGTH);
+	return hasLength(skeleton, MIN_SPLIT_KEY_LENGTH) && !parts.every((part) => STOP_WORDS.has(part));
+}
+
 /** Matches look-alikes, split words and single edits. Null when `term` can have none. */
 export function createCloseMatcher(term: string): CloseMatcher | null {
 	const word = term.replace(INNER_PUNCTUATION, "");
@@ -60,14 +76,6 @@ export function createCloseMatcher(term: string): CloseMatcher | null {
 
 	const expression = buildMisreadingExpression(word, length);
 	const editMatcher = createEditMatcher(word);
-	// Keeps "100" from matching "loo", and "boss" from matching "8055".
-	const requiredCharacter = LETTER.test(word) ? LETTER : DIGIT;
-	const isMisreading = (matchedText: string): boolean =>
-		requiredCharacter.test(matchedText) &&
-		hasLength(
-			createSkeleton(matchedText),
-			matchedText.includes(" ") ? MIN_SPLIT_KEY_LENGTH : MIN_LOOK_ALIKE_LENGTH,
-		);
 	const spellings = listSkeletonSpellings(word).filter((spelling) =>
 		hasLength(spelling, MIN_LOOK_ALIKE_LENGTH),
 	);
@@ -79,7 +87,7 @@ export function createCloseMatcher(term: string): CloseMatcher | null {
 		spellings,
 		keys: [...splitKeys, ...(editMatcher?.keys ?? [])],
 		findRanges: (normalizedText) => [
-			...findPatternRanges(expression, normalizedText, isMisreading),
+			...findPatternRanges(expression, normalizedText, (text) => isPlausibleMisreading(word, text)),
 			...(editMatcher?.findRanges(normalizedText) ?? []),
 		],
 	};

@@ -15,7 +15,8 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
 
 export function findMatchedRanges(text: string, matchers: readonly TermMatcher[]): TextRange[] {
 	const normalizedText = normalizeSearchText(text);
-	const ranges = matchers.flatMap((matcher) => findTermRanges(normalizedText, matcher));
+	let ranges: TextRange[] = [];
+	for (const matcher of matchers) ranges = ranges.concat(findTermRanges(normalizedText, matcher));
 	return mergeRanges(mapToOriginalRanges(text, ranges));
 }
 

@@ -19,13 +19,13 @@ const CHARACTER_MISREADINGS: Record<string, string> = {
 };
 
 /** The misreadings that change a word's length. */
-const DIGRAPH_MISREADINGS: Record<string, string> = {
-	d: "cl",
-	m: "rn",
-	w: "vv",
-	cl: "d",
-	rn: "m",
-	vv: "w",
+const DIGRAPH_MISREADINGS: Record<string, string[]> = {
+	d: ["cl"],
+	m: ["rn", "nn"],
+	w: ["vv"],
+	cl: ["d"],
+	rn: ["m"],
+	vv: ["w"],
 };
 
 /** Must give both sides of each pair in `CHARACTER_MISREADINGS` the same result. */
@@ -47,8 +47,8 @@ const SKELETON_BY_CHARACTER: Record<string, string> = {
 const FOLDED_CHARACTERS = new RegExp(`[${Object.keys(SKELETON_BY_CHARACTER).join("")}]`, "g");
 const WORD_SEPARATORS = /[ '.-]/g;
 
-/** Bounds the spellings of one word at 2 to this power. */
-const SPELLING_LENGTH = 7;
+/** The number of spellings grows exponentially with their length. */
+const SPELLING_LENGTH = 6;
 
 /** Splits `word` into digraphs and single characters. */
 function splitIntoUnits(word: string): string[] {
@@ -65,12 +65,12 @@ export function createSkeleton(normalizedText: string): string {
 		.replace(FOLDED_CHARACTERS, (character) => SKELETON_BY_CHARACTER[character]);
 }
 
-/** The skeletons that a misreading of `word` can begin with: "mllk" and "rnllk" for "milk". */
+/** The skeletons that a misreading of `word` can begin with: "clesk" and "desk" for "desk". */
 export function listSkeletonSpellings(word: string): string[] {
 	const units = splitIntoUnits(word).filter(createSkeleton);
 	let spellings = [""];
 	for (const unit of units.slice(0, SPELLING_LENGTH)) {
-		const readings = unit in DIGRAPH_MISREADINGS ? [unit, DIGRAPH_MISREADINGS[unit]] : [unit];
+		const readings = [unit, ...(DIGRAPH_MISREADINGS[unit] ?? [])];
 		spellings = spellings.flatMap((spelling) => readings.map((reading) => spelling + reading));
 	}
 	return spellings.map(createSkeleton);
@@ -90,9 +90,10 @@ function buildCharacterPattern(character: string): string {
 export function buildLookAlikePattern(word: string, gap = ""): string {
 	return splitIntoUnits(word)
 		.map((unit) => {
-			const pattern = Array.from(unit, buildCharacterPattern).join(gap);
-			if (!(unit in DIGRAPH_MISREADINGS)) return pattern;
-			return `(?:${pattern}|${Array.from(DIGRAPH_MISREADINGS[unit], buildCharacterPattern).join("")})`;
+			const misreadings = (DIGRAPH_MISREADINGS[unit] ?? []).map((reading) =>
+				Array.from(reading, buildCharacterPattern).join(""),
+			);
+			return `(?:${[Array.from(unit, buildCharacterPattern).join(gap), ...misreadings].join("|")})`;
 		})
 		.join(gap);
 }

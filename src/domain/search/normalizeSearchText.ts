@@ -83,10 +83,10 @@ export function normalizeSearchText(text: string): string {
 }
 
 /** Converts ranges of `normalizeSearchText(text)` to ranges of whole characters of `text`. */
-export function mapToOriginalRanges(text: string, ranges: readonly TextRange[]): TextRange[] {
-	const mappedRanges = ranges.map((range) => ({ ...range }));
-	if (ranges.length === 0 || !NON_ASCII_CHARACTER.test(text)) return mappedRanges;
+export function mapToOriginalRanges(text: string, ranges: TextRange[]): TextRange[] {
+	if (ranges.length === 0 || !NON_ASCII_CHARACTER.test(text)) return ranges;
 
+	const mappedRanges = ranges.map(({ start, end }) => ({ start, end }));
 	let removedLength = 0;
 	for (const { 0: cluster, index } of text.matchAll(NON_ASCII_CLUSTER)) {
 		const normalizedLength = normalizeCluster(cluster).length;

@@ -28,8 +28,13 @@ export function findTermRanges(
 	return ranges.length === 0 && closeMatcher ? closeMatcher.findRanges(normalizedText) : ranges;
 }
 
-export function isTextMatched(normalizedText: string, matcher: TermMatcher): boolean {
-	return findTermRanges(normalizedText, matcher).length > 0;
+export function isTextMatched(
+	normalizedText: string,
+	{ term, closeMatcher }: TermMatcher,
+): boolean {
+	return (
+		normalizedText.includes(term) || (closeMatcher?.findRanges(normalizedText).length ?? 0) > 0
+	);
 }
 
 /** A tag is matched as it is shown, with its "#", though "#" alone matches no tag. */

@@ -49,7 +49,7 @@ describe("exact search", () => {
 			"!\"#$%&'()*+,-./:;<=>?@[\\]^_{|}~",
 			"!\"#$%&'()*+,-./:;<=>?@[\\]^_{|}~",
 		],
-		["a lone hash in the text", "#", "issue #4"],
+		["a lone hash in the text", "#", "room #4"],
 		["a trailing hash", "c#", "learn C# basics"],
 		["a hashtag in the text", "#idea", "#idea for later"],
 		["a tag typed with its hash", "#err", { tagNames: ["errands"] }],
@@ -69,6 +69,7 @@ describe("exact search", () => {
 describe("close search", () => {
 	it.each<Case>([
 		["rn read for m", "milk", "buy rnilk"],
+		["nn read for m", "milk", "nnilk"],
 		["m read for rn", "corn", "sweet com"],
 		["cl read for d", "desk", "tidy clesk"],
 		["d read for cl", "clean", "dean the oven"],
@@ -136,6 +137,7 @@ describe("neither search", () => {
 		["a word that resembles a number", "100", "loo"],
 		["a number that resembles a word", "boss", "8055"],
 		["the ends of two words", "note", "no tea"],
+		["a phrase of stop words as a split word", "meat", "call me at 5"],
 		["two edits", "passport", "pasapert"],
 		["a word that only begins alike", "spring", "sprinkle"],
 		["a word split between title and text", "dentist", { title: "den", ocrText: "tist" }],
