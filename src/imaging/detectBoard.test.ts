@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { isValidCrop, mapCorners } from "@/domain/geometry/cropCorners";
-import { createPaint, drawBoardScene } from "@/test/boardScene";
+import { BOARD_SIZE, createPaint, drawBoardScene } from "@/test/boardScene";
 import { getIntersectionOverUnion } from "@/test/intersectionOverUnion";
 import { detectBoard } from "./detectBoard";
 import { drawImage } from "./skiaImages";
@@ -32,6 +32,11 @@ function drawThumb(canvas) {
 	canvas.drawOval({ x: -90, y: 80, width: 130, height: 50 }, createPaint("#d9a384"));
 }
 
+function drawThinRimAndThumb(canvas) {
+	canvas.drawRect({ x: 0, y: 0, ...BOARD_SIZE }, createPaint("#b0b0b0", 1.5));
+	drawThumb(canvas);
+}
+
 function drawGlare(canvas) {
 	for (let radius = 20; radius < 60; radius += 4) {
 		canvas.drawCircle(220, 10, radius, createPaint("rgba(255,255,255,0.3)"));
@@ -54,6 +59,10 @@ describe("detectBoard", () => {
 		["with a hard shadow across it", { drawOnBoard: drawShadow }],
 		["and not a box drawn on it", { drawOnBoard: drawBox }],
 		["on a desk that is as light but warmer", { boardColor: "#e6e8ee", deskColor: "#ece8dc" }],
+		[
+			"held by a thumb over a desk of its own colour",
+			{ deskColor: "#ececec", drawOnBoard: drawThinRimAndThumb },
+		],
 		["in a dark photo", { boardColor: "#505050", deskColor: "#282018" }],
 		["of a blank board", { isBlank: true }],
 		["in a 12 MP photo", { photoSize: { width: 4000, height: 3000 } }],

@@ -10,8 +10,8 @@ const OUTLINE_CLEARANCE = 8;
 const MAX_SAME_SURFACE_CHANGE = 0.06;
 /** Filled shapes and shadows make parts of a drawn outline look like a change of surface. */
 const MIN_DRAWN_FRACTION = 0.65;
-/** The cells of one short word. */
-const MIN_OUTSIDE_WRITING_COUNT = 5;
+/** The cells of about two letters. */
+const MIN_OUTSIDE_WRITING_COUNT = 3;
 
 /** The fraction of the outline that has the same surface on both sides. */
 function measureDrawnFraction({ sides }: CandidateQuad, grid: CellGrid): number {
@@ -36,11 +36,14 @@ function measureDrawnFraction({ sides }: CandidateQuad, grid: CellGrid): number 
 
 function countWritingOutside(
 	{ sides }: CandidateQuad,
-	{ columnCount, hasWriting }: CellGrid,
+	{ columnCount, hasWriting, isRough }: CellGrid,
 ): number {
+	const neighborOffsets = [-columnCount, -1, 1, columnCount];
 	let writingCount = 0;
 	for (let index = 0; index < hasWriting.length; index++) {
 		if (!hasWriting[index]) continue;
+		// Beside a change of surface, the mark is the rim of an object such as a thumb or a cup.
+		if (neighborOffsets.some((offset) => isRough[index + offset])) continue;
 		const center = {
 			x: ((index % columnCount) + 0.5) * CELL_SIZE,
 			y: (Math.floor(index / columnCount) + 0.5) * CELL_SIZE,

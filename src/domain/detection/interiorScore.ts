@@ -15,7 +15,7 @@ export interface InteriorScore {
 /** 64 samples estimate a fraction to about 5%. */
 const SAMPLES_PER_AXIS = 8;
 /** Applies to the squared fraction of rough samples: a thumb or a pen costs little, clutter a lot. */
-const ROUGHNESS_PENALTY = 3;
+const ROUGHNESS_PENALTY = 2.5;
 /** Indoor light saturates a white surface up to this much. */
 const PLAUSIBLE_SATURATION = 0.3;
 /** Per unit of saturation beyond that: wood, fabric and foliage. */

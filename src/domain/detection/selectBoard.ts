@@ -6,6 +6,7 @@ import { scoreCompleteness } from "./completenessScore";
 import { isDrawnBox } from "./drawnBox";
 import { type SurfaceBoundary, scoreEnclosure } from "./enclosureScore";
 import { fitCornersToImage } from "./fitCornersToImage";
+import { getInsetCorners } from "./insetCorners";
 import { scoreInterior } from "./interiorScore";
 import { scorePose } from "./poseScore";
 import { interpolate } from "./ramp";
@@ -45,7 +46,7 @@ function scoreCandidate(
 	if (score <= bestScore) return null;
 	score *= scoreEnclosure(candidate, scene.boundaries);
 	if (score <= bestScore) return null;
-	const corners = fitCornersToImage(candidate.corners, scene.image);
+	const corners = fitCornersToImage(getInsetCorners(candidate), scene.image);
 	if (!corners) return null;
 	score *= scoreCompleteness(scene.grid, corners);
 	if (score <= bestScore) return null;
