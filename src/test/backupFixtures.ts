@@ -5,7 +5,7 @@ import { MANIFEST_FILE_NAME, type Manifest } from "@/domain/backup/manifest";
 import { readSnapshot } from "@/services/backup/readSnapshot";
 import type { RestoreMode, RestoreResult } from "@/services/backup/restoreContents";
 import type { OpenBackup } from "@/services/backup/restoreService";
-import { createTask, type TaskOptions } from "@/services/backup/task";
+import { createTask, type TaskOptions } from "@/services/task";
 import { openTestArchive, type TestArchive } from "./testArchive";
 
 export async function addAiResults(

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import type { Progress, TaskOptions } from "@/services/backup/task";
+import type { Progress, TaskOptions } from "@/services/task";
 
 interface TaskDefinition<Input, Result> {
 	runTask(input: Input, options: TaskOptions): Promise<Result>;

@@ -12,8 +12,8 @@ import { validateReferences } from "./validateReferences";
 
 const RECORDS_PER_BATCH = 100;
 
-/** All that a later format is certain to share with this one. */
-const versionSchema = z.looseObject({ formatVersion: z.number() });
+/** Every format has this field. With the wrong type, it marks a damaged manifest, not a foreign one. */
+const versionSchema = z.looseObject({ formatVersion: z.union([z.number(), z.string(), z.null()]) });
 const listSchema = z.array(z.unknown());
 
 function parseField<Value>(schema: z.ZodType<Value>, value: unknown, field: string): Value {
@@ -31,7 +31,7 @@ export async function parseManifest(
 	const { data } = versionSchema.safeParse(json);
 	if (!data) throw new BackupError("foreignZip", "the manifest has no formatVersion");
 	const fields = data;
-	if (fields.formatVersion > FORMAT_VERSION) {
+	if (Number(fields.formatVersion) > FORMAT_VERSION) {
 		throw new BackupError("newerFormat", `formatVersion is ${fields.formatVersion}`);
 	}
 

@@ -7,8 +7,8 @@ import {
 import { countEntriesWithMissingImages } from "@/domain/backup/manifest";
 import { IMAGE_DIRECTORY } from "../files/imageStore";
 import type { ServiceContext } from "../serviceContext";
+import { createTask, type Task, type TaskOptions } from "../task";
 import { readSnapshot } from "./readSnapshot";
-import { createTask, type Task, type TaskOptions } from "./task";
 import { writeBackupFile } from "./writeBackupFile";
 
 const BACKUP_DIRECTORY = "backups";

@@ -1,5 +1,5 @@
 import { buf as updateCrc32 } from "crc-32";
-import type { Task } from "./task";
+import type { Task } from "../task";
 
 /** About 25 ms of work without a JIT. */
 const BYTES_PER_STEP = 512 * 1024;

@@ -14,7 +14,7 @@ import {
 	type ManifestEntry,
 } from "@/domain/backup/manifest";
 import type { Tag } from "@/domain/models";
-import type { Task } from "./task";
+import type { Task } from "../task";
 
 export interface AddedLabelCounts {
 	addedCategoryCount: number;

@@ -106,6 +106,11 @@ const editFirstRecord = (listName, changes) => (manifest) =>
 
 it.each([
 	["a newer format", "newerFormat", (manifest) => Object.assign(manifest, { formatVersion: 2 })],
+	[
+		"a null format",
+		"invalidManifest",
+		(manifest) => Object.assign(manifest, { formatVersion: null }),
+	],
 	["a missing image", "missingImage", ({ images }, zip) => zip.remove(images[3].name)],
 	["an unlisted image", "danglingReference", ({ images }) => images.pop()],
 	["a dangling category", "danglingReference", ({ categories }) => categories.pop()],

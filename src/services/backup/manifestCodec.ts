@@ -1,7 +1,7 @@
 import { strToU8 } from "fflate";
 import { BackupError } from "@/domain/backup/backupError";
 import type { Manifest } from "@/domain/backup/manifest";
-import type { Task } from "./task";
+import type { Task } from "../task";
 
 const RECORDS_PER_CHUNK = 100;
 const DECODE_STEP_BYTES = 128 * 1024;

@@ -4,10 +4,10 @@ import { findBackupRoot, normalizeFileName, requireSafeFileName } from "@/domain
 import { MANIFEST_FILE_NAME, type Manifest, type ManifestImage } from "@/domain/backup/manifest";
 import { parseManifest } from "@/domain/backup/parseManifest";
 import type { FileReader } from "@/platform/fileStorage";
+import type { Task } from "../task";
 import { computeCrc32 } from "./checksum";
 import { decodeManifestJson } from "./manifestCodec";
 import { readZipFile } from "./readZipFile";
-import type { Task } from "./task";
 import { listZipFiles, type ZipFile } from "./zipDirectory";
 
 export interface BackupContents {

@@ -6,7 +6,7 @@ import {
 	type ManifestEntry,
 } from "@/domain/backup/manifest";
 import type { ServiceContext } from "../serviceContext";
-import type { Task } from "./task";
+import type { Task } from "../task";
 
 /** Reads every record in one transaction, so that no write falls between two tables. */
 export function readSnapshot(

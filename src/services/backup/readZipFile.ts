@@ -1,7 +1,7 @@
 import { Inflate } from "fflate";
 import { BackupError, type BackupErrorCode, requireWithinLimit } from "@/domain/backup/backupError";
 import type { FileReader } from "@/platform/fileStorage";
-import type { Task } from "./task";
+import type { Task } from "../task";
 import { findDataOffset, readRange, type ZipFile } from "./zipDirectory";
 
 const STORED = 0;

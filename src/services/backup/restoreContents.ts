@@ -9,9 +9,9 @@ import {
 import { createImagePaths } from "../files/imageStore";
 import { requireFreeSpace, writeVerifiedFile } from "../files/safeWrites";
 import type { ServiceContext } from "../serviceContext";
+import type { Task } from "../task";
 import { type AddedLabelCounts, insertRecords } from "./insertRecords";
 import type { BackupContents } from "./readBackupFile";
-import type { Task } from "./task";
 
 export type RestoreMode = "replace" | "merge";
 

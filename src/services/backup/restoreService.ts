@@ -5,9 +5,9 @@ import type { FileReader } from "@/platform/fileStorage";
 import { writeWithinFreeSpace } from "../files/safeWrites";
 import type { RecognitionService } from "../recognition/recognitionService";
 import type { ServiceContext } from "../serviceContext";
+import { createTask, type TaskOptions } from "../task";
 import { type BackupContents, readBackupFile } from "./readBackupFile";
 import { type RestoreMode, type RestoreResult, restoreContents } from "./restoreContents";
-import { createTask, type TaskOptions } from "./task";
 
 const STAGING_DIRECTORY = "restore";
 

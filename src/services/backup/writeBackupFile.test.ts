@@ -1,6 +1,6 @@
 import { createTestAdapters } from "@/test/testAdapters";
 import { createEntryFixture } from "@/test/testArchive";
-import { createTask } from "./task";
+import { createTask } from "../task";
 import { writeBackupFile } from "./writeBackupFile";
 
 function createSnapshot(entries) {

@@ -14,9 +14,9 @@ import type { DeviceAdapters } from "@/platform/deviceAdapters";
 import type { FileStorage } from "@/platform/fileStorage";
 import { IMAGE_DIRECTORY } from "../files/imageStore";
 import { writeStreamedFile } from "../files/writeStreamedFile";
+import type { Task } from "../task";
 import { sumLengths } from "./checksum";
 import { encodeManifestFields, MANIFEST_CLOSING } from "./manifestCodec";
-import type { Task } from "./task";
 import { createZipWriter, type ZipWriter } from "./zipWriter";
 
 /** Upper bounds for an entry's two images: their lines in the manifest, and their zip headers. */

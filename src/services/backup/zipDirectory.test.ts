@@ -4,9 +4,9 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import fc from "fast-check";
 import { createBackupBytes, openSourceArchive, rewriteBackup } from "@/test/backupFixtures";
+import { createTask } from "../task";
 import { readBackupFile } from "./readBackupFile";
 import { readZipFile } from "./readZipFile";
-import { createTask } from "./task";
 import { listZipFiles } from "./zipDirectory";
 import { createZipWriter } from "./zipWriter";
 

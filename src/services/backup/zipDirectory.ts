@@ -2,7 +2,7 @@ import { strFromU8 } from "fflate";
 import { BackupError, requireWithinLimit } from "@/domain/backup/backupError";
 import { MAX_ZIP_DIRECTORY_BYTES, MAX_ZIP_FILE_COUNT } from "@/domain/backup/backupLimits";
 import type { FileReader } from "@/platform/fileStorage";
-import type { Task } from "./task";
+import type { Task } from "../task";
 
 // The numeric offsets are those of PKWARE's APPNOTE, section 4.3. All fields are little-endian.
 

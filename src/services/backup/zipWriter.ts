@@ -1,7 +1,7 @@
 import { Zip, type ZipInputFile } from "fflate";
 import type { FileWriter } from "@/platform/fileStorage";
+import type { Task } from "../task";
 import { computeCrc32, sumLengths } from "./checksum";
-import type { Task } from "./task";
 
 export interface ZipWriter {
 	/** Stores the concatenated `chunks` uncompressed. */

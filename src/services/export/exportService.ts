@@ -3,10 +3,10 @@ import { type ExportFormat, exceedsLimit, FILE_TYPES } from "@/domain/export/exp
 import { createFileNamer } from "@/domain/export/fileNames";
 import type { DocumentLabels } from "@/domain/export/note";
 import type { SharedFile } from "@/platform/system";
-import { createTask, type TaskOptions } from "../backup/task";
 import type { EntryService } from "../entries/entryService";
 import { writeStreamedFile } from "../files/writeStreamedFile";
 import type { ServiceContext } from "../serviceContext";
+import { createTask, type TaskOptions } from "../task";
 import type { ExportJob, ExportSummary } from "./exportJob";
 import { writeImages } from "./writeImages";
 import { writeMarkdown, writePlainText } from "./writeNotes";

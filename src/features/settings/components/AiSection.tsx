@@ -1,9 +1,9 @@
 import Sparkles from "lucide-react-native/icons/sparkles";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { AiConsentSheet } from "@/components/ai/AiConsentSheet";
 import { SwitchIndicator } from "@/components/ui/indicators";
-import { useConfirmation } from "@/components/ui/OverlayProvider";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
@@ -12,19 +12,13 @@ import { useSettings } from "@/stores/appContext";
 
 export function AiSection(): ReactElement {
 	const { t } = useTranslation();
-	const requestConfirmation = useConfirmation();
+	const [isAskingConsent, setIsAskingConsent] = useState(false);
 	const isAiEnabled = useSettings((settings) => settings.isAiEnabled);
 	const updateSettings = useSettings((settings) => settings.updateSettings);
 
-	async function toggleAi(): Promise<void> {
-		if (isAiEnabled) return updateSettings({ isAiEnabled: false });
-		const hasConsent = await requestConfirmation({
-			title: t("ai.turnOnTitle"),
-			message: t("ai.privacyNote"),
-			confirmLabel: t("ai.turnOn"),
-			cancelLabel: t("ai.notNow"),
-		});
-		updateSettings({ isAiEnabled: hasConsent });
+	function toggleAi(): void {
+		if (isAiEnabled) updateSettings({ isAiEnabled: false });
+		else setIsAskingConsent(true);
 	}
 
 	return (
@@ -42,6 +36,7 @@ export function AiSection(): ReactElement {
 					{t("ai.privacyNote")}
 				</Text>
 			</RowGroup>
+			{isAskingConsent && <AiConsentSheet onClose={() => setIsAskingConsent(false)} />}
 		</Section>
 	);
 }

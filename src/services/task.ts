@@ -9,7 +9,7 @@ export interface Progress {
 export interface TaskOptions {
 	/** Aborting makes the task undo its work and reject. */
 	signal?: AbortSignal;
-	/** Receives the number of entries whose images have been copied. */
+	/** Receives the number of entries that have been processed. */
 	onProgress?: (progress: Progress) => void;
 }
 
