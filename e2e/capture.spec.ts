@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 import {
 	captureBoard,
-	getButton,
 	getHandle,
 	holdHandle,
 	importPhoto,
@@ -10,6 +9,7 @@ import {
 	TEXT_FILE,
 } from "./support/capturePage";
 import { BOARD_PHOTO } from "./support/chromium";
+import { getButton } from "./support/entryPage";
 import { expect, test } from "./support/fixtures";
 
 /** The recogniser loads its model first. */

@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 import {
 	captureBoard,
-	getButton,
 	holdHandle,
 	importPhoto,
 	openCapture,
@@ -9,6 +8,7 @@ import {
 	TEXT_FILE,
 } from "../support/capturePage";
 import { BOARD_PHOTO } from "../support/chromium";
+import { getButton } from "../support/entryPage";
 import { expect, test } from "../support/fixtures";
 
 /** The sample photo with a flaw drawn into it. */
@@ -97,6 +97,9 @@ test("adjust", async ({ page, openPreview, captureState }) => {
 	await page.getByRole("radio", { name: "Greyscale" }).click();
 	await getButton(page, "Rotate").click();
 	await captureState("adjust-greyscale-rotated");
+	await holdHandle(page, "Top-left", -60, -60);
+	await captureState("adjust-dragging-near-magnifier");
+	await page.mouse.up();
 	await getButton(page, "Back").click();
 	await captureState("adjust-discard");
 });

@@ -1,12 +1,9 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import { getButton } from "./entryPage";
 
 export type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };
 
 export const TEXT_FILE = { name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("milk") };
-
-export function getButton(page: Page, name: string): Locator {
-	return page.getByRole("button", { name, exact: true });
-}
 
 export function getHandle(page: Page, corner: string): Locator {
 	return page.getByRole("button", { name: `${corner} corner` });

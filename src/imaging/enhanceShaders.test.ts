@@ -94,6 +94,23 @@ describe("whiteboard mode on a crop that is mostly desk", () => {
 	});
 });
 
+describe("whiteboard mode on a dark surface", () => {
+	it("whitens a dim, warm board without a tint", () => {
+		const image = enhanceBoard("rgb(80,60,35)", () => {});
+		expect(Math.min(...getPixel(image, 450, 300))).toBeGreaterThanOrEqual(245);
+	});
+
+	it("leaves a black one black", () => {
+		expect(
+			getPixel(
+				enhanceBoard("black", () => {}),
+				450,
+				300,
+			),
+		).toEqual([0, 0, 0]);
+	});
+});
+
 describe("greyscale mode", () => {
 	it("turns red ink dark grey", () => {
 		const draw = (fill) => fill("rgb(200,30,30)", 100, 100, 700, 10);

@@ -6,8 +6,8 @@ import { extractChannel } from "./planes";
 
 /** The size of image that the radii here are chosen for. Lighting needs no more detail. */
 export const BACKGROUND_LONG_EDGE = 192;
-/** Removes strokes up to 5% of the board's long edge wide: a thick marker on a pocket board. */
-const STROKE_RADIUS = 5;
+/** Removes strokes up to 4% of the board's long edge wide: a thick marker on a pocket board. */
+const STROKE_RADIUS = 4;
 /** Limits the gain of a division by the background, so that a black surface does not turn white. */
 const MIN_BACKGROUND_VALUE = 56;
 
@@ -22,11 +22,17 @@ export function estimateBackground(board: PixelImage): PixelImage {
 		return true;
 	});
 
+	const [reds, greens, blues] = planes;
 	const pixels = new Uint8Array(board.pixels.length).fill(255);
-	planes.forEach((plane, channel) => {
-		for (let index = 0; index < plane.length; index++) {
-			pixels[index * 4 + channel] = Math.max(plane[index], MIN_BACKGROUND_VALUE);
+	for (let index = 0; index < reds.length; index++) {
+		// All channels are lifted alike, so that a dim board's colour cast still cancels.
+		const lift = Math.max(
+			1,
+			MIN_BACKGROUND_VALUE / Math.max(reds[index], greens[index], blues[index], 1),
+		);
+		for (let channel = 0; channel < 3; channel++) {
+			pixels[index * 4 + channel] = Math.max(planes[channel][index], 1) * lift;
 		}
-	});
+	}
 	return { width: board.width, height: board.height, pixels };
 }

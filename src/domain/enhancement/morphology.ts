@@ -30,8 +30,7 @@ function dilateLines(
 			for (let offset = 0; offset < windowSize && block + offset < length; offset++) {
 				const lastValue = paddedLine[block + offset + windowSize - 1];
 				if (lastValue > maximum) maximum = lastValue;
-				const blockMaximum = maximaToBlockEnd[offset];
-				result[first + (block + offset) * step] = blockMaximum > maximum ? blockMaximum : maximum;
+				result[first + (block + offset) * step] = Math.max(maximaToBlockEnd[offset], maximum);
 			}
 		}
 	}

@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
 	locked: { pointerEvents: "none" },
 	stage: { backgroundColor: CAMERA_COLORS.background },
 	/** With large text or a notice on a small phone, it scrolls rather than hide the photo. */
-	panel: { flexGrow: 0, maxHeight: "40%" },
-	controls: { gap: 10, paddingVertical: 12 },
+	panel: { flexGrow: 0, maxHeight: "40%", marginBottom: 10 },
+	controls: { gap: 10, paddingTop: 12, paddingBottom: 2 },
 });

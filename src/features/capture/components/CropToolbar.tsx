@@ -32,7 +32,7 @@ export function CropToolbar({
 			{status === "detecting" && <Spinner />}
 			{status === "found" && <Icon icon={CircleCheck} size={18} color="success" />}
 			{status === "notFound" && <Icon icon={Move} size={18} color="warning" />}
-			<Text variant="small" color="textSecondary" numberOfLines={2} style={styles.message}>
+			<Text variant="small" color="textSecondary" style={styles.message}>
 				{message}
 			</Text>
 			<Button

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { Text } from "@/components/ui/Text";
 import type { Size } from "@/domain/geometry/quad";
-import { CAMERA_COLORS, SPACING } from "@/theme/tokens";
-import { StatusPill } from "./StatusPill";
+import { CAMERA_COLORS, RADII } from "@/theme/tokens";
 
 const FRAME_WIDTH_FRACTION = 0.88;
 const BOARD_ASPECT_RATIO = 4 / 3;
@@ -42,7 +42,9 @@ export function GuideFrame({ width, height }: Size): ReactElement {
 				/>
 			</Svg>
 			<View style={[styles.caption, { minHeight: top }]}>
-				<StatusPill label={t("capture.guide")} />
+				<Text variant="smallStrong" style={styles.pill}>
+					{t("capture.guide")}
+				</Text>
 			</View>
 		</View>
 	);
@@ -52,9 +54,17 @@ const styles = StyleSheet.create({
 	caption: {
 		position: "absolute",
 		bottom: 0,
-		left: SPACING.gutter,
-		right: SPACING.gutter,
+		left: 0,
+		right: 0,
 		alignItems: "center",
 		justifyContent: "center",
+	},
+	pill: {
+		overflow: "hidden",
+		paddingHorizontal: 12,
+		paddingVertical: 8,
+		borderRadius: RADII.card,
+		backgroundColor: CAMERA_COLORS.pill,
+		textAlign: "center",
 	},
 });
