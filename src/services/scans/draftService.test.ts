@@ -56,6 +56,35 @@ describe("a draft", () => {
 	});
 });
 
+describe("a draft that could not be copied", () => {
+	async function openFullArchive() {
+		const archive = await openTestArchive();
+		archive.adapters.documentFiles.importFile = () => Promise.reject(new Error("No space left"));
+		return archive;
+	}
+
+	it("survives a restart", async () => {
+		const archive = await openFullArchive();
+		const draftId = await addDraft(archive);
+		expect(await listDraftIdsAfterRestart(archive.adapters)).toEqual([draftId]);
+	});
+
+	it("does not return once discarded", async () => {
+		const archive = await openFullArchive();
+		await archive.services.drafts.discardDraft(await addDraft(archive));
+		expect(await listDraftIdsAfterRestart(archive.adapters)).toEqual([]);
+	});
+
+	it("is created even when the key-value store is full too", async () => {
+		const archive = await openFullArchive();
+		archive.adapters.keyValueStorage.setItem = () => {
+			throw new Error("No space left");
+		};
+		await addDraft(archive);
+		expect(await archive.services.drafts.listDrafts()).toHaveLength(1);
+	});
+});
+
 describe("importDraft", () => {
 	it.each([
 		["an empty file", ""],

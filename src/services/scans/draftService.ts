@@ -7,6 +7,7 @@ import type { ServiceContext } from "../serviceContext";
 
 const DRAFT_DIRECTORY = "drafts";
 const DRAFT_FILE_NAME = /^(\d+)_([0-9a-f-]{36})\.photo$/;
+const TEMPORARY_DRAFTS_KEY = "temporaryDrafts";
 
 /** The largest texture that every phone's GPU accepts. A 12 MP photo fits unscaled. */
 const MAX_PHOTO_LONG_EDGE = 4096;
@@ -50,8 +51,18 @@ function getAdjustmentsKey(draftId: string): string {
 export function createDraftService({ adapters, database }: ServiceContext): DraftService {
 	const { documentFiles, keyValueStorage, temporaryFiles } = adapters;
 	/** Drafts that could not be copied, as on a full disk. They use the temporary file instead. */
-	const temporaryDrafts = new Map<string, Draft>();
+	const temporaryDrafts = new Map<string, Draft>(
+		JSON.parse(keyValueStorage.getItem(TEMPORARY_DRAFTS_KEY) ?? "[]"),
+	);
 	let loadedPhoto: { draftId: string; photo: DecodedPhoto } | null = null;
+
+	function storeForResume(key: string, value: unknown): void {
+		try {
+			keyValueStorage.setItem(key, JSON.stringify(value));
+		} catch {
+			// On a full disk the user must still be able to adjust the photo and save it later.
+		}
+	}
 
 	async function storeDraft(
 		temporaryUri: string,
@@ -63,6 +74,7 @@ export function createDraftService({ adapters, database }: ServiceContext): Draf
 			await writeFile(path);
 		} catch {
 			temporaryDrafts.set(draft.id, draft);
+			storeForResume(TEMPORARY_DRAFTS_KEY, [...temporaryDrafts]);
 			await documentFiles.deletePath(path);
 			return draft;
 		}
@@ -124,11 +136,14 @@ export function createDraftService({ adapters, database }: ServiceContext): Draf
 		getAdjustments: (draftId) =>
 			JSON.parse(keyValueStorage.getItem(getAdjustmentsKey(draftId)) ?? "null"),
 		storeAdjustments: (draftId, adjustments) =>
-			keyValueStorage.setItem(getAdjustmentsKey(draftId), JSON.stringify(adjustments)),
+			storeForResume(getAdjustmentsKey(draftId), adjustments),
 		async discardDraft(draftId) {
 			const draft = await service.getDraft(draftId);
 			await documentFiles.deletePath(getDraftPath(draft));
-			if (temporaryDrafts.delete(draftId)) await temporaryFiles.deleteFile(draft.photoUri);
+			if (temporaryDrafts.delete(draftId)) {
+				storeForResume(TEMPORARY_DRAFTS_KEY, [...temporaryDrafts]);
+				await temporaryFiles.deleteFile(draft.photoUri);
+			}
 			keyValueStorage.removeItem(getAdjustmentsKey(draftId));
 			if (loadedPhoto?.draftId === draftId) loadedPhoto = null;
 		},
