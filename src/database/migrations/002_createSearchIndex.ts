@@ -15,14 +15,15 @@ CREATE VIRTUAL TABLE search_text_index USING fts5 (
 );
 -- refreshSearchIndex merges the segments itself, so that a bulk write merges them only once.
 -- Small pages let a lookup skip through a common token's rows instead of reading them all.
-INSERT INTO search_text_index (search_text_index, rank) 
+INSERT INTO search_text_index (search_text_index, rank)
 VALUES ('secure-delete', 1), ('automerge', 0), ('usermerge', 2), ('crisismerge', 64), ('pgsz', 1000);
 
 -- Holds the ids of each entry's category and tags, not their names: a rename changes nothing here.
 CREATE VIRTUAL TABLE search_label_index USING fts5 (
 	tokens, content = '', contentless_delete = 1, detail = none, tokenize = ascii
 );
-INSERT INTO search_label_index (search_label_index, rank) VALUES ('automerge', 2), ('pgsz', 1000);
+-- This index is small, so it can afford to merge two segments of a level at once.
+INSERT INTO search_label_index (search_label_index, rank) VALUES ('crisismerge', 2), ('pgsz', 1000);
 
 -- Filled by the triggers below and emptied by refreshSearchIndex before each COMMIT.
 CREATE TABLE stale_texts (recency_key INTEGER PRIMARY KEY) STRICT;

@@ -12,6 +12,9 @@ import { buildTermExpression, joinExpressions } from "./textTokens";
 /** Up to this many candidates, one sort is faster than an index lookup for each title score. */
 const MAX_SORTED_CANDIDATE_COUNT = 500;
 
+/** Above this many, intersecting with the other terms in the index is faster than verifying. */
+const MAX_UNFILTERED_CANDIDATE_COUNT = 150;
+
 /** A longer query has few matches and many title scores, so it is always sorted. */
 const MAX_STREAMED_TERM_COUNT = 3;
 
@@ -51,7 +54,7 @@ export function createLookup(terms: readonly ResolvedTerm[], minScore: number): 
 	};
 }
 
-/** The lookup of the rarest term, or null when every term is common. */
+/** A lookup with few candidates, or null when every term is common. */
 async function findSelectiveLookup(
 	reader: SqlReader,
 	terms: readonly ResolvedTerm[],
@@ -67,7 +70,11 @@ async function findSelectiveLookup(
 		termIndex: number;
 		candidateCount: number;
 	}>(`${counts.join(" UNION ALL ")} ORDER BY candidateCount LIMIT 1`, parameters.values);
-	return candidateCount <= MAX_SORTED_CANDIDATE_COUNT ? lookups[termIndex] : null;
+	if (candidateCount > MAX_SORTED_CANDIDATE_COUNT) return null;
+	const canIntersect = terms[termIndex].labels.length === 0;
+	return canIntersect && candidateCount > MAX_UNFILTERED_CANDIDATE_COUNT
+		? createLookup(terms, 0)
+		: lookups[termIndex];
 }
 
 /**

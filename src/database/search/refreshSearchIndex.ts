@@ -1,7 +1,7 @@
 import { normalizeSearchText } from "@/domain/search/normalizeSearchText";
 import type { Transaction } from "../database";
 import { ENTRY_LABEL_TOKENS } from "./labelTokens";
-import { createDocumentTokens, type SearchDocument } from "./textTokens";
+import { type SearchDocument, tokenizeDocuments } from "./textTokens";
 
 /** Bounds the text that is in JavaScript at once: 5 million characters at the entry limit. */
 const BATCH_SIZE = 250;
@@ -9,6 +9,7 @@ const BATCH_SIZE = 250;
 /** Erasing one document in place takes about as long as rewriting the index of this many. */
 const SECURE_DELETE_COST = 200;
 
+/** The merge work that one written text pays for, in index pages. */
 const MERGED_PAGES_PER_TEXT = 256;
 
 interface StaleCounts {
@@ -43,10 +44,11 @@ function writeTokens(
 	documents: readonly SearchDocument[],
 	command: "delete" | null,
 ): Promise<void> {
+	const tokens = tokenizeDocuments(documents);
 	return transaction.run(
 		`INSERT INTO search_text_index (search_text_index, rowid, tokens)
 		VALUES ${documents.map(() => "(?, CAST(? AS INTEGER), ?)").join()}`,
-		documents.flatMap((document) => [command, document.recencyKey, createDocumentTokens(document)]),
+		documents.flatMap(({ recencyKey }, index) => [command, recencyKey, tokens[index]]),
 	);
 }
 

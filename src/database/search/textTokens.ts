@@ -21,28 +21,40 @@ export interface SearchDocument {
 	body: string;
 }
 
-function addWordGrams(tokens: Set<string>, word: string): void {
+function listWordTokens(word: string): string[] {
+	const tokens = listEditKeys(word);
 	let previous = "";
 	for (const character of word) {
-		tokens.add(character).add(previous + character);
+		tokens.push(character);
+		if (previous) tokens.push(previous + character);
 		previous = character;
 	}
 	const skeleton = Array.from(createSkeleton(word));
 	for (let index = 2; index < skeleton.length; index++) {
 		const trigram = skeleton[index - 2] + skeleton[index - 1] + skeleton[index];
-		tokens.add(trigram).add(trigram + (skeleton[index + 1] ?? ""));
+		tokens.push(trigram);
+		if (index + 1 < skeleton.length) tokens.push(trigram + skeleton[index + 1]);
 	}
+	return tokens;
 }
 
-function listTokens(normalizedText: string): string[] {
-	const tokens = new Set(listEditKeys(normalizedText).concat(listSplitKeys(normalizedText)));
-	for (const word of new Set(normalizedText.split(" "))) addWordGrams(tokens, word);
-	return Array.from(tokens);
-}
-
-export function createDocumentTokens({ title, body }: SearchDocument): string {
-	const titleTokens = listTokens(title).map((token) => TOKEN_PREFIX.title + token);
-	return listTokens(`${title} ${body}`).concat(titleTokens).join(" ");
+/** One string of tokens for each document. A token may repeat: FTS5 stores it once. */
+export function tokenizeDocuments(documents: readonly SearchDocument[]): string[] {
+	const tokensByWord = new Map<string, string>();
+	function tokenizeWord(word: string): string {
+		const tokens = tokensByWord.get(word) ?? listWordTokens(word).join(" ");
+		tokensByWord.set(word, tokens);
+		return tokens;
+	}
+	function tokenizeText(text: string): string {
+		return Array.from(new Set(text.split(" ")), tokenizeWord)
+			.concat(listSplitKeys(text))
+			.join(" ");
+	}
+	return documents.map(({ title, body }) => {
+		const titleTokens = ` ${tokenizeText(title)}`.replaceAll(" ", ` ${TOKEN_PREFIX.title}`);
+		return tokenizeText(`${title} ${body}`) + titleTokens;
+	});
 }
 
 /** The first and the last gram. Each further one would cost more to look up than it rules out. */

@@ -22,8 +22,8 @@ export function createSplitKey(skeleton: string): string {
 /** "dent" and "dentl" for the first word of "den tist", and so on for each word. */
 export function listSplitKeys(normalizedText: string): string[] {
 	const keys: string[] = [];
-	for (const [, characters] of normalizedText.matchAll(WORD_STARTS)) {
-		const skeleton = createSkeleton(characters);
+	for (const match of normalizedText.matchAll(WORD_STARTS)) {
+		const skeleton = createSkeleton(match[1]);
 		keys.push(skeleton, takeCodePoints(skeleton, MIN_SPLIT_KEY_LENGTH));
 	}
 	return keys;

@@ -1,3 +1,4 @@
+import type { SqlReader } from "@/database/database";
 import { type CloseQuery, listCloseMatches } from "@/database/search/closeMatchRepository";
 import { listEntryIdsByKey, listMatchedEntries } from "@/database/search/entrySummaryRepository";
 import {
@@ -22,7 +23,7 @@ import { createCommitCache } from "./createCommitCache";
 import { createSearchResult } from "./createSearchResult";
 
 /** About two screens of result rows. */
-export const SEARCH_PAGE_SIZE = 15;
+export const SEARCH_PAGE_SIZE = 12;
 
 /** Opaque to callers. */
 export type SearchCursor = MatchKey;
@@ -85,7 +86,7 @@ export function createSearchService({ database }: ServiceContext): SearchService
 
 	async function findPage<Query extends ResolvedQuery>(
 		listMatches: (
-			reader: typeof database,
+			reader: SqlReader,
 			query: Query,
 			after: MatchKey,
 			limit: number,
