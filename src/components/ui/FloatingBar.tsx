@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { createThemedStyles, useTheme, useThemedStyles } from "@/theme/themeContext";
-import { type ColorName, RADII, SIZES, SPACING } from "@/theme/tokens";
+import { RADII, SIZES, SPACING } from "@/theme/tokens";
 import { Icon, type IconComponent } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -57,7 +57,7 @@ interface FloatingBarItemProps {
 	label: string;
 	/** Set only on a tab. */
 	isSelected?: boolean;
-	color?: ColorName;
+	isDestructive?: boolean;
 	disabled?: boolean;
 	onPress: () => void;
 }
@@ -66,10 +66,12 @@ export function FloatingBarItem({
 	icon,
 	label,
 	isSelected,
-	color = isSelected === false ? "textSecondary" : "textPrimary",
+	isDestructive,
 	...props
 }: FloatingBarItemProps): ReactElement {
 	const styles = useThemedStyles(themedStyles);
+	const neutralColor = isSelected === false ? "textSecondary" : "textPrimary";
+	const color = isDestructive ? "danger" : neutralColor;
 	return (
 		<Touchable
 			{...props}

@@ -14,8 +14,10 @@ import { NoResults } from "./NoResults";
 import { RecentActivity } from "./RecentActivity";
 import { ResultRow } from "./ResultRow";
 
+/** Each keystroke redraws every mounted row, so only about one is kept off screen. */
+const DRAW_DISTANCE = 100;
+
 export function SearchResults(): ReactElement {
-	const { t } = useTranslation();
 	const text = useArchiveView((view) => view.searchText ?? "");
 	const filter = useArchiveView((view) => view.filter);
 	const { answeredQuery, items, exactCount, loadNextPage } = useSearchItems({ text, filter });
@@ -28,23 +30,11 @@ export function SearchResults(): ReactElement {
 		listRef.current?.scrollToOffset({ offset: 0, animated: false });
 	}, [text, filter]);
 
-	function getHeading(kind: MatchKind): string {
-		if (kind === "close") return t("archive.closeMatches");
-		return exactCount ? t("archive.resultCount", { count: exactCount }) : t("archive.results");
-	}
-
 	function renderItem({ item }: { item: SearchItem }): ReactElement {
-		if (item.type === "result") return <ResultRow result={item.result} onOpen={openEntry} />;
-		return (
-			<Text
-				role="heading"
-				aria-live="polite"
-				variant="label"
-				color="textSecondary"
-				style={styles.heading}
-			>
-				{getHeading(item.kind)}
-			</Text>
+		return item.type === "result" ? (
+			<ResultRow result={item.result} onOpen={openEntry} />
+		) : (
+			<ResultHeading kind={item.kind} exactCount={exactCount} />
 		);
 	}
 
@@ -59,12 +49,36 @@ export function SearchResults(): ReactElement {
 			keyExtractor={(item) => item.key}
 			getItemType={(item) => item.type}
 			maintainVisibleContentPosition={{ disabled: true }}
+			drawDistance={DRAW_DISTANCE}
 			keyboardShouldPersistTaps="handled"
 			onScrollBeginDrag={Keyboard.dismiss}
 			onEndReached={loadNextPage}
 			onEndReachedThreshold={0.5}
 			contentContainerStyle={{ paddingBottom }}
 		/>
+	);
+}
+
+interface ResultHeadingProps {
+	kind: MatchKind;
+	exactCount: number | undefined;
+}
+
+function ResultHeading({ kind, exactCount }: ResultHeadingProps): ReactElement {
+	const { t } = useTranslation();
+	const exactHeading = exactCount
+		? t("archive.resultCount", { count: exactCount })
+		: t("archive.results");
+	return (
+		<Text
+			role="heading"
+			aria-live="polite"
+			variant="label"
+			color="textSecondary"
+			style={styles.heading}
+		>
+			{kind === "exact" ? exactHeading : t("archive.closeMatches")}
+		</Text>
 	);
 }
 

@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import type { ArchiveQuery } from "@/domain/archiveQuery";
 import { useServices } from "@/stores/appContext";
 import { ARCHIVE_KEY } from "@/stores/queryClient";
@@ -20,7 +20,7 @@ interface SearchItems {
 
 export function useSearchItems(query: ArchiveQuery): SearchItems {
 	const { search } = useServices();
-	const { data, isFetching, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
+	const { data, isFetching, fetchNextPage } = useInfiniteQuery({
 		queryKey: [ARCHIVE_KEY, "search", query],
 		queryFn: ({ pageParam }) => readResultPage(search, query, pageParam),
 		initialPageParam: FIRST_EXACT_REQUEST,
@@ -30,13 +30,14 @@ export function useSearchItems(query: ArchiveQuery): SearchItems {
 	});
 	const lastPage = data?.pages.at(-1);
 	const hasMoreExactMatches = lastPage?.nextRequest?.kind === "exact";
+	// The count and the close matches cost more than the first page, so they wait until it is drawn.
+	const isPageDrawn = useDeferredValue(lastPage) === lastPage && !isFetching;
 	const areCloseMatchesNext = lastPage?.kind === "exact" && !hasMoreExactMatches;
 
-	// Counting reads every match, so it waits for the first page and runs only when that is not all.
 	const { data: totalCount } = useQuery({
 		queryKey: [ARCHIVE_KEY, "searchCount", query],
 		queryFn: () => search.countExactMatches(query),
-		enabled: hasMoreExactMatches && !isPlaceholderData,
+		enabled: hasMoreExactMatches && isPageDrawn,
 		placeholderData: keepPreviousData,
 		gcTime: 0,
 	});
@@ -45,8 +46,8 @@ export function useSearchItems(query: ArchiveQuery): SearchItems {
 		.reduce((total, { results }) => total + results.length, 0);
 
 	useEffect(() => {
-		if (areCloseMatchesNext && !isFetching) fetchNextPage();
-	}, [areCloseMatchesNext, isFetching, fetchNextPage]);
+		if (areCloseMatchesNext && isPageDrawn) fetchNextPage();
+	}, [areCloseMatchesNext, isPageDrawn, fetchNextPage]);
 
 	return {
 		answeredQuery: lastPage?.query,

@@ -94,7 +94,7 @@ export function SelectionBar({ selectedIds }: { selectedIds: ReadonlySet<string>
 				<FloatingBarItem
 					icon={Trash}
 					label={t("common.delete")}
-					color="danger"
+					isDestructive
 					disabled={disabled}
 					onPress={confirmDeletion}
 				/>
