@@ -26,10 +26,10 @@ export function useFormExit({ hasChanges, saveChanges }: EntryForm): FormExit {
 
 	usePreventRemove(hasChanges && !actionAfterSave, async ({ data }) => {
 		const isConfirmed = await requestConfirmation({
-			title: t("entry.discardTitle"),
+			title: t("common.discardTitle"),
 			message: t("entry.discardMessage"),
-			confirmLabel: t("entry.discard"),
-			cancelLabel: t("entry.keepEditing"),
+			confirmLabel: t("common.discard"),
+			cancelLabel: t("common.keepEditing"),
 			isDestructive: true,
 		});
 		if (isConfirmed) navigation.dispatch(data.action);

@@ -12,10 +12,7 @@ export const entry = {
 		empty: "No text found. Type what the board says, so you can search for it.",
 		failed: "Couldn't read the text. Type what the board says, so you can search for it.",
 	},
-	discardTitle: "Discard your changes?",
 	discardMessage: "The scan stays in your archive without them.",
-	discard: "Discard",
-	keepEditing: "Keep editing",
 
 	notFoundTitle: "This scan is gone",
 	notFoundMessage: "It is no longer in your archive.",
