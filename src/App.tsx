@@ -28,12 +28,12 @@ interface AppDependencies {
 
 function createAppDependencies(adapters: DeviceAdapters): AppDependencies {
 	const i18n = createI18n();
+	const reportError = (error: Error): void =>
+		adapters.toast.showMessage(getErrorMessage(i18n.t, error));
 	return {
-		environment: createAppEnvironment(adapters),
+		environment: createAppEnvironment(adapters, reportError),
 		i18n,
-		queryClient: createQueryClient((error) =>
-			adapters.toast.showMessage(getErrorMessage(i18n.t, error)),
-		),
+		queryClient: createQueryClient(reportError),
 	};
 }
 

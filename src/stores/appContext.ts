@@ -1,6 +1,7 @@
 import { type Context, createContext, use } from "react";
 import { type StoreApi, useStore } from "zustand";
 import type { DeviceAdapters } from "@/platform/deviceAdapters";
+import { catchWriteErrors } from "@/services/files/catchWriteErrors";
 import type { Services } from "@/services/startServices";
 import { type ArchiveViewState, createArchiveViewStore } from "./archiveViewStore";
 import { createRecentsStore, type RecentsState } from "./recentsStore";
@@ -17,11 +18,15 @@ export interface AppEnvironment {
 export const AppEnvironmentContext = createContext<AppEnvironment | null>(null);
 export const ServicesContext = createContext<Services | null>(null);
 
-export function createAppEnvironment(adapters: DeviceAdapters): AppEnvironment {
+/** `reportError` receives the failure to store a setting, which then applies until the app closes. */
+export function createAppEnvironment(
+	adapters: DeviceAdapters,
+	reportError: (error: Error) => void,
+): AppEnvironment {
 	return {
 		adapters,
-		settingsStore: createSettingsStore(adapters.keyValueStorage),
-		recentsStore: createRecentsStore(adapters.keyValueStorage),
+		settingsStore: createSettingsStore(catchWriteErrors(adapters.keyValueStorage, reportError)),
+		recentsStore: createRecentsStore(catchWriteErrors(adapters.keyValueStorage)),
 		archiveViewStore: createArchiveViewStore(),
 	};
 }

@@ -45,6 +45,12 @@ describe("a draft", () => {
 		expect(deleteFile).toHaveBeenCalledWith(uri);
 	});
 
+	it("is created when the camera's file cannot be deleted", async () => {
+		const archive = await openTestArchive();
+		archive.adapters.temporaryFiles.deleteFile = () => Promise.reject(new Error("File is locked"));
+		await expect(addDraft(archive)).resolves.toEqual(expect.any(String));
+	});
+
 	it("can be saved from the camera's file when that could not be copied", async () => {
 		const archive = await openTestArchive();
 		const { adapters, services } = archive;

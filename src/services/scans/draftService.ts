@@ -2,6 +2,7 @@ import { v4 as createUuid } from "uuid";
 import { findEntry } from "@/database/entryRepository";
 import type { Adjustments } from "@/domain/adjustments";
 import type { DecodedPhoto } from "@/platform/photos";
+import { catchWriteErrors } from "../files/catchWriteErrors";
 import { writeVerifiedFile } from "../files/safeWrites";
 import type { ServiceContext } from "../serviceContext";
 
@@ -49,19 +50,17 @@ function getAdjustmentsKey(draftId: string): string {
 }
 
 export function createDraftService({ adapters, database }: ServiceContext): DraftService {
-	const { documentFiles, keyValueStorage, temporaryFiles } = adapters;
+	const { documentFiles, temporaryFiles } = adapters;
+	/** On a full disk the user must still be able to adjust the photo and save it later. */
+	const keyValueStorage = catchWriteErrors(adapters.keyValueStorage);
 	/** Drafts that could not be copied, as on a full disk. They use the temporary file instead. */
 	const temporaryDrafts = new Map<string, Draft>(
 		JSON.parse(keyValueStorage.getItem(TEMPORARY_DRAFTS_KEY) ?? "[]"),
 	);
 	let loadedPhoto: { draftId: string; photo: DecodedPhoto } | null = null;
 
-	function storeForResume(key: string, value: unknown): void {
-		try {
-			keyValueStorage.setItem(key, JSON.stringify(value));
-		} catch {
-			// On a full disk the user must still be able to adjust the photo and save it later.
-		}
+	function storeTemporaryDrafts(): void {
+		keyValueStorage.setItem(TEMPORARY_DRAFTS_KEY, JSON.stringify([...temporaryDrafts]));
 	}
 
 	async function storeDraft(
@@ -74,11 +73,12 @@ export function createDraftService({ adapters, database }: ServiceContext): Draf
 			await writeFile(path);
 		} catch {
 			temporaryDrafts.set(draft.id, draft);
-			storeForResume(TEMPORARY_DRAFTS_KEY, [...temporaryDrafts]);
+			storeTemporaryDrafts();
 			await documentFiles.deletePath(path);
 			return draft;
 		}
-		await temporaryFiles.deleteFile(temporaryUri);
+		// The draft is stored. A temporary file that stays behind is the system's to delete.
+		await temporaryFiles.deleteFile(temporaryUri).catch(() => undefined);
 		return { ...draft, photoUri: documentFiles.getUri(path) };
 	}
 
@@ -136,12 +136,12 @@ export function createDraftService({ adapters, database }: ServiceContext): Draf
 		getAdjustments: (draftId) =>
 			JSON.parse(keyValueStorage.getItem(getAdjustmentsKey(draftId)) ?? "null"),
 		storeAdjustments: (draftId, adjustments) =>
-			storeForResume(getAdjustmentsKey(draftId), adjustments),
+			keyValueStorage.setItem(getAdjustmentsKey(draftId), JSON.stringify(adjustments)),
 		async discardDraft(draftId) {
 			const draft = await service.getDraft(draftId);
 			await documentFiles.deletePath(getDraftPath(draft));
 			if (temporaryDrafts.delete(draftId)) {
-				storeForResume(TEMPORARY_DRAFTS_KEY, [...temporaryDrafts]);
+				storeTemporaryDrafts();
 				await temporaryFiles.deleteFile(draft.photoUri);
 			}
 			keyValueStorage.removeItem(getAdjustmentsKey(draftId));
