@@ -119,3 +119,47 @@ describe("the queue", () => {
 		expect(await restartWithPendingEntries(recognizeText)).toEqual(["failed", "done"]);
 	});
 });
+
+it("recognises an entry when the key-value store is full", async () => {
+	const { adapters, services, addEntry } = await openTestArchive();
+	const { id } = await addEntry();
+	adapters.keyValueStorage.setItem = () => {
+		throw new Error("Failed to set value");
+	};
+	adapters.textRecognizer.recognizeText = async () => MILK_LINES;
+	await services.recognition.rescanText(id);
+	await services.recognition.waitUntilIdle();
+	expect(await services.entries.getEntry(id)).toMatchObject({ ocrText: "buy milk" });
+});
+
+describe("an image that terminates the app during recognition", () => {
+	async function restartAfterTerminations(terminationCount) {
+		const { adapters, addEntry } = await openTestArchive();
+		const { id } = await addEntry({ ocrStatus: "pending" });
+		for (let index = 0; index < terminationCount; index++) {
+			await new Promise((reportCall) => {
+				adapters.textRecognizer.recognizeText = (uri) => new Promise(() => reportCall(uri));
+				openTestArchive(adapters);
+			});
+		}
+		adapters.textRecognizer.recognizeText = async () => MILK_LINES;
+		const { services } = await openTestArchive(adapters);
+		await services.recognition.waitUntilIdle();
+		return { services, id };
+	}
+
+	it.each([
+		["done", 2],
+		["failed", 3],
+	])("is %s after %i terminations", async (ocrStatus, terminationCount) => {
+		const { services, id } = await restartAfterTerminations(terminationCount);
+		expect(await services.entries.getEntry(id)).toMatchObject({ ocrStatus });
+	});
+
+	it("can be rescanned after it was marked as failed", async () => {
+		const { services, id } = await restartAfterTerminations(3);
+		await services.recognition.rescanText(id);
+		await services.recognition.waitUntilIdle();
+		expect(await services.entries.getEntry(id)).toMatchObject({ ocrStatus: "done" });
+	});
+});

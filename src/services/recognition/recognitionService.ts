@@ -3,8 +3,10 @@ import type { Transaction } from "@/database/database";
 import { type EntryChanges, findEntry, updateEntries } from "@/database/entryRepository";
 import { findNewestPendingEntry, type PendingEntry } from "@/database/recognitionRepository";
 import type { Entry } from "@/domain/models";
+import { catchWriteErrors } from "../files/catchWriteErrors";
 import type { ServiceContext } from "../serviceContext";
 import { composeRecognizedText, type RecognizedText } from "./composeRecognizedText";
+import { limitUnfinishedAttempts } from "./limitUnfinishedAttempts";
 
 /** The queue is the set of pending rows, so it survives a restart. */
 export interface RecognitionService {
@@ -42,6 +44,7 @@ export function createRecognitionService({
 	adapters,
 	database,
 }: ServiceContext): RecognitionService {
+	const keyValueStorage = catchWriteErrors(adapters.keyValueStorage);
 	const queueMutex = new Mutex();
 	/** The text that the user agreed to lose. A later edit no longer equals it, and so is kept. */
 	const replaceableTextByEntryId = new Map<string, string>();
@@ -49,7 +52,10 @@ export function createRecognitionService({
 	async function recognizeEntry(entry: PendingEntry): Promise<RecognizedText | null> {
 		try {
 			const imageUri = adapters.documentFiles.getUri(entry.imagePath);
-			return composeRecognizedText(await adapters.textRecognizer.recognizeText(imageUri), entry);
+			const lines = await limitUnfinishedAttempts(keyValueStorage, entry.imagePath, () =>
+				adapters.textRecognizer.recognizeText(imageUri),
+			);
+			return composeRecognizedText(lines, entry);
 		} catch {
 			return null;
 		}
