@@ -6,6 +6,7 @@ import { type BackupService, createBackupService } from "./backup/backupService"
 import { createRestoreService, type RestoreService } from "./backup/restoreService";
 import { createEntryService, type EntryService } from "./entries/entryService";
 import { createExportService, type ExportService } from "./export/exportService";
+import { deleteCacheDirectories } from "./files/cacheDirectories";
 import { createImageStore } from "./files/imageStore";
 import { type CategoryService, createCategoryService } from "./labels/categoryService";
 import { createTagService, type TagService } from "./labels/tagService";
@@ -58,18 +59,14 @@ function createServices(context: ServiceContext): Services {
 
 /** Opens the archive and finishes the work that the last run left. Rejects if it cannot open. */
 export async function startServices(adapters: DeviceAdapters): Promise<Services> {
+	// An interrupted backup can leave the disk too full for SQLite to open its write-ahead log.
+	await deleteCacheDirectories(adapters.cacheFiles);
 	const database = await openDatabase(await adapters.openSqlConnection());
 	const imageStore = createImageStore(database, adapters.documentFiles);
 	const services = createServices({ adapters, database, imageStore });
 
 	// A failed clean-up must not lock the user out of the archive; the next start-up repeats it.
-	await Promise.allSettled([
-		imageStore.deleteOrphanedFiles(),
-		services.drafts.recoverDrafts(),
-		services.exports.deleteExportedFiles(),
-		services.backup.deleteBackupFiles(),
-		services.restore.deleteStagingFiles(),
-	]);
+	await Promise.allSettled([imageStore.deleteOrphanedFiles(), services.drafts.recoverDrafts()]);
 	services.recognition.processPendingEntries();
 	return services;
 }

@@ -89,6 +89,16 @@ describe("images", () => {
 		expect(listSharedNames()).toEqual(["Plan.jpg", "Plan (2).jpg"]);
 	});
 
+	it("exports the image of an entry that is rotated meanwhile", async () => {
+		const entry = await archive.addEntry();
+		const { getSize } = adapters.documentFiles;
+		jest.spyOn(adapters.documentFiles, "getSize").mockImplementationOnce(async (path) => {
+			await archive.services.scans.rotateEntry(entry.id, { overwriteEditedText: false });
+			return getSize(path);
+		});
+		expect(await shareEntries("jpeg", [entry])).toEqual({ status: "shared", missingImageCount: 0 });
+	});
+
 	it("leaves out and counts a missing image", async () => {
 		const entries = await addEntries("Lost", "Kept");
 		await adapters.documentFiles.deletePath(entries[0].imagePath);

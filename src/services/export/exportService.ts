@@ -4,6 +4,7 @@ import { createFileNamer } from "@/domain/export/fileNames";
 import type { DocumentLabels } from "@/domain/export/note";
 import type { SharedFile } from "@/platform/system";
 import type { EntryService } from "../entries/entryService";
+import { CACHE_DIRECTORIES } from "../files/cacheDirectories";
 import { writeStreamedFile } from "../files/writeStreamedFile";
 import type { ServiceContext } from "../serviceContext";
 import { createTask, type TaskOptions } from "../task";
@@ -12,7 +13,6 @@ import { writeImages } from "./writeImages";
 import { writeMarkdown, writePlainText } from "./writeNotes";
 import { writePdf } from "./writePdf";
 
-const EXPORT_DIRECTORY = "exports";
 /** On Android the receiving app may still be reading a file after the share sheet has closed. */
 const RETENTION_MS = 15 * 60_000;
 
@@ -35,8 +35,6 @@ export type ExportResult = ({ status: "shared" } & ExportSummary) | { status: "c
 export interface ExportService {
 	/** Writes the files to the cache and opens the share sheet. A failure leaves no file behind. */
 	shareEntries(request: ExportRequest): Promise<ExportResult>;
-	/** For start-up, when no receiving app is reading the files any more. */
-	deleteExportedFiles(): Promise<void>;
 }
 
 export function createExportService(
@@ -92,15 +90,14 @@ export function createExportService(
 			}
 			await deleteExpiredDirectories();
 			// A directory for each export keeps equal file names apart.
-			const directory = `${EXPORT_DIRECTORY}/${createUuid()}`;
+			const directory = `${CACHE_DIRECTORIES.exports}/${createUuid()}`;
 			try {
-				return await writeAndShare(request, directory);
+				return await context.imageStore.withRetainedFiles(() => writeAndShare(request, directory));
 			} catch (error) {
 				await cacheFiles.deletePath(directory);
 				if (request.signal?.aborted) return { status: "cancelled" };
 				throw error;
 			}
 		},
-		deleteExportedFiles: () => cacheFiles.deletePath(EXPORT_DIRECTORY),
 	};
 }

@@ -7,6 +7,7 @@ import {
 } from "@/database/unreferencedFileRepository";
 import type { Entry } from "@/domain/models";
 import type { FileStorage } from "@/platform/fileStorage";
+import { createTask } from "../task";
 
 export const IMAGE_DIRECTORY = "images";
 
@@ -33,6 +34,18 @@ export interface ImageStore {
 	deleteOrphanedFiles(): Promise<void>;
 }
 
+/** Resolves to the paths that were deleted. One that fails does not keep the others on disk. */
+async function tryDeletePaths(storage: FileStorage, paths: readonly string[]): Promise<string[]> {
+	const task = createTask();
+	const deletedPaths: string[] = [];
+	for (const path of paths) {
+		const [{ status }] = await Promise.allSettled([storage.deletePath(path)]);
+		if (status === "fulfilled") deletedPaths.push(path);
+		await task.yieldControl();
+	}
+	return deletedPaths;
+}
+
 export function createImageStore(database: Database, documentFiles: FileStorage): ImageStore {
 	let retainCount = 0;
 
@@ -41,9 +54,11 @@ export function createImageStore(database: Database, documentFiles: FileStorage)
 			const paths = (await listUnreferencedFiles(database))
 				.filter(({ path, state }) => (state === "released" ? retainCount === 0 : isAbandoned(path)))
 				.map(({ path }) => path);
-			if (paths.length === 0) return;
-			for (const path of paths) await documentFiles.deletePath(path);
-			await database.runTransaction((transaction) => deleteUnreferencedPaths(transaction, paths));
+			const deletedPaths = await tryDeletePaths(documentFiles, paths);
+			if (deletedPaths.length === 0) return;
+			await database.runTransaction((transaction) =>
+				deleteUnreferencedPaths(transaction, deletedPaths),
+			);
 		} catch {
 			// The paths stay listed and the next start-up retries. The caller's own change is complete.
 		}
