@@ -1,5 +1,6 @@
 import type { AiResultKind, Entry } from "@/domain/models";
 import { decodeImage, getImageSize, withDisposal } from "@/imaging/skiaImages";
+import { addAiResults, createBackupBytes, restoreBytes } from "@/test/backupFixtures";
 import { openTestArchive, type TestArchive } from "@/test/testArchive";
 import {
 	CANNED_SUMMARY,
@@ -69,6 +70,13 @@ describe("a request", () => {
 		expect(server.requests).toEqual([]);
 	});
 
+	it("is reported as offline when the connection is lost before the retry", async () => {
+		server.queueReplies(SERVER_ERROR_REPLY);
+		archive.adapters.network.isOffline = async () => server.requests.length > 0;
+
+		await expect(requestResult("summary")).rejects.toThrow(OfflineError);
+	});
+
 	it("succeeds on the retry after a 500", async () => {
 		server.queueReplies(SERVER_ERROR_REPLY);
 
@@ -102,6 +110,22 @@ describe("a request", () => {
 		await request;
 
 		expect(await listResults()).toEqual([]);
+	});
+
+	it("keeps ticked to-dos that a restore stored before the reply", async () => {
+		await addAiResults(archive, entry.id, "Errands.", [{ text: "buy milk", done: true }]);
+		const backupBytes = await createBackupBytes(archive);
+		const expected = await listResults();
+		await archive.services.ai.deleteTodo(expected[1].todos[0].id);
+		const sendReply = server.queueDelayedReply();
+		const request = requestResult("todos");
+		await server.waitForRequest();
+
+		await restoreBytes(archive, backupBytes);
+		sendReply();
+		await request;
+
+		expect(await listResults()).toEqual(expected);
 	});
 
 	it.each([

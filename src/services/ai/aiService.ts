@@ -11,7 +11,7 @@ import {
 	toggleTodo,
 	updateTodoText,
 } from "@/database/aiResultRepository";
-import type { Transaction } from "@/database/database";
+import type { SqlReader, Transaction } from "@/database/database";
 import { findEntry } from "@/database/entryRepository";
 import { AI_IMAGE_LONG_EDGE } from "@/domain/limits";
 import type { AiResultKind, Entry } from "@/domain/models";
@@ -22,7 +22,7 @@ import { type AiContent, fetchAiContent } from "./fetchAiContent";
 
 const RETRY_DELAY_MS = 500;
 
-/** The phone had no connection, so nothing was sent. */
+/** The phone had no connection, so the request or its retry was not sent. */
 export class OfflineError extends Error {
 	override name = "OfflineError";
 }
@@ -37,6 +37,14 @@ export interface AiService {
 	toggleTodo(todoId: string): Promise<void>;
 	renameTodo(todoId: string, text: string): Promise<void>;
 	deleteTodo(todoId: string): Promise<void>;
+}
+
+async function findResult(
+	reader: SqlReader,
+	entryId: string,
+	kind: AiResultKind,
+): Promise<AiResultWithTodos | undefined> {
+	return (await listAiResults(reader, entryId)).find((result) => result.kind === kind);
 }
 
 async function replaceResult(
@@ -73,17 +81,23 @@ export function createAiService({ adapters, database }: ServiceContext): AiServi
 		kind: AiResultKind,
 		isAiEnabled: () => boolean,
 	): Promise<void> {
+		const replaceableResult = await findResult(database, entryId, kind);
+
 		async function attemptRequest(): Promise<void> {
+			if (await adapters.network.isOffline()) throw new OfflineError("The device is offline");
 			const entry = await findEntry(database, entryId);
 			if (!entry || !isAiEnabled()) return;
 			const board = await createBoardRequest(entry);
 			const content = await fetchAiContent(createAiClient(adapters), kind, board);
-			await database.runTransaction((transaction) =>
-				replaceResult(transaction, entryId, kind, content),
-			);
+			await database.runTransaction(async (transaction) => {
+				// A restore can bring in to-dos whose edits the user has not agreed to lose.
+				const currentResult = await findResult(transaction, entryId, kind);
+				const hasChanged = JSON.stringify(currentResult) !== JSON.stringify(replaceableResult);
+				if (currentResult?.edited && hasChanged) return;
+				await replaceResult(transaction, entryId, kind, content);
+			});
 		}
 
-		if (await adapters.network.isOffline()) throw new OfflineError("The device is offline");
 		try {
 			await attemptRequest();
 		} catch (error) {
