@@ -14,6 +14,7 @@ describe("findHighlightRanges", () => {
 		["both parts of a split word", "den tist at 4", "dentist", ["den tist"]],
 		["a word with a wrong letter", "renew pasaport", "passport", ["pasaport"]],
 		["no close match beside an exact one", "other mother", "mother", ["mother"]],
+		["the longest run of one emoji", "😀".repeat(20_000), "😀", ["😀".repeat(20_000)]],
 		["nothing for an empty query", "milk", " ", []],
 	])("highlights %s", (_kind, text, query, expected) => {
 		const ranges = findHighlightRanges(text, query);

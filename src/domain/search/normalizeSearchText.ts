@@ -86,19 +86,22 @@ export function normalizeSearchText(text: string): string {
 export function mapToOriginalRanges(text: string, ranges: TextRange[]): TextRange[] {
 	if (ranges.length === 0 || !NON_ASCII_CHARACTER.test(text)) return ranges;
 
-	const mappedRanges = ranges.map(({ start, end }) => ({ start, end }));
-	let removedLength = 0;
-	for (const { 0: cluster, index } of text.matchAll(NON_ASCII_CLUSTER)) {
-		const normalizedLength = normalizeCluster(cluster).length;
-		if (cluster.length === 1 && normalizedLength === 1) continue;
-		const clusterStart = index - removedLength;
-		const clusterEnd = clusterStart + normalizedLength;
-		removedLength += cluster.length - normalizedLength;
-		ranges.forEach(({ start, end }, rangeIndex) => {
-			const mapped = mappedRanges[rangeIndex];
-			if (start >= clusterStart) mapped.start = start < clusterEnd ? index : start + removedLength;
-			if (end > clusterStart) mapped.end = Math.max(end, clusterEnd) + removedLength;
-		});
+	// For each code unit of the normalised text, the original range that produced it.
+	const starts: number[] = [];
+	const ends: number[] = [];
+	function addSource(start: number, end: number, normalizedLength: number): void {
+		for (let count = 0; count < normalizedLength; count++) {
+			starts.push(start);
+			ends.push(end);
+		}
 	}
-	return mappedRanges;
+
+	let position = 0;
+	for (const { 0: cluster, index } of text.matchAll(NON_ASCII_CLUSTER)) {
+		for (; position < index; position++) addSource(position, position + 1, 1);
+		position += cluster.length;
+		addSource(index, position, normalizeCluster(cluster).length);
+	}
+	for (; position < text.length; position++) addSource(position, position + 1, 1);
+	return ranges.map(({ start, end }) => ({ start: starts[start], end: ends[end - 1] }));
 }

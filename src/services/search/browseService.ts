@@ -1,4 +1,6 @@
-import { addMonths, eachMonthOfInterval, startOfMonth } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
+import { startOfMonth } from "date-fns/startOfMonth";
 import { RECENCY_KEYS_PER_MILLISECOND } from "@/database/entryRepository";
 import { listEntrySummaries } from "@/database/search/entrySummaryRepository";
 import {
