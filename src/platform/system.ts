@@ -21,9 +21,14 @@ export interface SharedFile {
 	mimeType: string;
 }
 
+/**
+ * "shared" does not prove that the target saved the files. "unknown" is the usual outcome on
+ * Android, which reports most completed shares exactly as it reports a cancelled one.
+ */
+export type ShareOutcome = "shared" | "cancelled" | "unknown";
+
 export interface ShareSheet {
-	/** "shared" means that the user chose a target; it does not prove that the target saved the files. */
-	shareFiles(files: readonly SharedFile[]): Promise<"shared" | "cancelled">;
+	shareFiles(files: readonly SharedFile[]): Promise<ShareOutcome>;
 }
 
 export interface Clipboard {

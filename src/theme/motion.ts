@@ -2,7 +2,6 @@ import {
 	type CSSTransitionProperties,
 	cubicBezier,
 	Easing,
-	FadeIn,
 	useReducedMotion,
 	type WithTimingConfig,
 } from "react-native-reanimated";
@@ -10,12 +9,11 @@ import {
 const DURATION_MS = 350;
 const CURVE = [0.2, 0.8, 0.2, 1] as const;
 
-/** Reanimated skips timings and layout animations by itself under Reduce Motion. */
+/** Reanimated skips timings by itself under Reduce Motion. */
 export const STANDARD_TIMING: WithTimingConfig = {
 	duration: DURATION_MS,
 	easing: Easing.bezier(...CURVE),
 };
-export const FADE_IN = FadeIn.duration(180);
 
 export const PRESSED_SCALE = 0.97;
 

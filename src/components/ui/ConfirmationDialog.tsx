@@ -42,7 +42,8 @@ export function ConfirmationDialog({
 			<AlertDialog.Portal>
 				<ColorSchemeContext value={scheme}>
 					<View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
-						<AlertDialog.Content aria-modal style={dialogStyle}>
+						{/* If it were flattened, VoiceOver's escape gesture would not reach it. */}
+						<AlertDialog.Content aria-modal collapsable={false} style={dialogStyle}>
 							<AlertDialog.Title asChild>
 								<Text variant="heading" numberOfLines={4}>
 									{title}

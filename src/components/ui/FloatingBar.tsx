@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { createThemedStyles, useTheme, useThemedStyles } from "@/theme/themeContext";
@@ -8,8 +8,11 @@ import { Icon, type IconComponent } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+/** iOS's bottom inset has empty space at its top. Android's navigation buttons fill all of theirs. */
+const GAP_ABOVE_INSET = Platform.OS === "android" ? 8 : -6;
+
 function useBarOffset(): number {
-	return Math.max(useSafeAreaInsets().bottom - 6, 12);
+	return Math.max(useSafeAreaInsets().bottom + GAP_ABOVE_INSET, 12);
 }
 
 /** The bottom padding that lets scrolling content end above the bar. */

@@ -11,6 +11,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { ColorSchemeContext } from "@/theme/themeContext";
 import type { ColorScheme } from "@/theme/tokens";
 import { type Confirmation, ConfirmationDialog } from "./ConfirmationDialog";
+import { getCoveredViewProps } from "./getCoveredViewProps";
 
 interface ConfirmationRequest extends Confirmation {
 	scheme: ColorScheme;
@@ -24,10 +25,10 @@ interface Overlays {
 
 const OverlayContext = createContext<Overlays | null>(null);
 
-/** A sheet stops being modal while a dialog covers it: two modal views would hide each other. */
+/** True while a dialog covers the sheets. */
 export const IsDialogOpenContext = createContext(false);
 
-/** Draws sheets and dialogs above the screens, and hides the screens from TalkBack meanwhile. */
+/** Draws sheets and dialogs above the screens, and hides the screens from screen readers meanwhile. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 	const [request, setRequest] = useState<ConfirmationRequest | null>(null);
 	const [modalCount, setModalCount] = useState(0);
@@ -40,11 +41,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
 	return (
 		<OverlayContext value={overlays}>
-			<View
-				importantForAccessibility={request || modalCount > 0 ? "no-hide-descendants" : "auto"}
-				collapsable={false}
-				style={styles.screens}
-			>
+			<View {...getCoveredViewProps(request !== null || modalCount > 0)} style={styles.screens}>
 				{children}
 			</View>
 			{request && <ConfirmationDialog {...request} onAnswer={handleAnswer} />}

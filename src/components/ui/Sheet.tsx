@@ -12,8 +12,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { STANDARD_TIMING } from "@/theme/motion";
 import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
 import { RADII, SIZES, SPACING } from "@/theme/tokens";
+import { getCoveredViewProps } from "./getCoveredViewProps";
 import { IconButton } from "./IconButton";
-import { IsDialogOpenContext, useModalRegistration } from "./OverlayProvider";
+import { IsDialogOpenContext, useConfirmation, useModalRegistration } from "./OverlayProvider";
 import { Text } from "./Text";
 import { useHardwareBack } from "./useHardwareBack";
 
@@ -22,6 +23,8 @@ interface SheetProps extends PropsWithChildren {
 	subtitle?: string;
 	/** False while work is running that only the sheet's own Cancel button may stop. */
 	isDismissible?: boolean;
+	/** While true, a swipe does not close the sheet, and each other dismissal asks first. */
+	hasUnsavedChanges?: boolean;
 	/** False when the content handles drags itself, as a colour panel does. */
 	isContentDraggable?: boolean;
 	/** Called once the user has dismissed the sheet. The parent then stops rendering it. */
@@ -46,6 +49,7 @@ function SheetPanel({
 	title,
 	subtitle,
 	isDismissible = true,
+	hasUnsavedChanges = false,
 	isContentDraggable = true,
 	onClose,
 	children,
@@ -55,10 +59,22 @@ function SheetPanel({
 	const insets = useSafeAreaInsets();
 	const { width } = useWindowDimensions();
 	const isDialogOpen = use(IsDialogOpenContext);
+	const requestConfirmation = useConfirmation();
 	const sheetRef = useRef<BottomSheet>(null);
+	const canCloseAtOnce = isDismissible && !hasUnsavedChanges;
 
-	function dismissSheet(): void {
-		if (!isDismissible) return;
+	function confirmDiscard(): Promise<boolean> {
+		return requestConfirmation({
+			title: t("common.discardTitle"),
+			message: t("common.discardMessage"),
+			confirmLabel: t("common.discard"),
+			cancelLabel: t("common.keepEditing"),
+			isDestructive: true,
+		});
+	}
+
+	async function dismissSheet(): Promise<void> {
+		if (!isDismissible || (hasUnsavedChanges && !(await confirmDiscard()))) return;
 		Keyboard.dismiss();
 		sheetRef.current?.forceClose();
 	}
@@ -73,7 +89,9 @@ function SheetPanel({
 					opacity={1}
 					accessible={false}
 					accessibilityRole="none"
-					pressBehavior={isDismissible ? "close" : "none"}
+					// 0 snaps to the open position. With "none", the library never calls `onPress`.
+					pressBehavior={canCloseAtOnce ? "close" : 0}
+					onPress={canCloseAtOnce ? undefined : dismissSheet}
 					style={[backdropProps.style, styles.backdrop]}
 				/>
 			</View>
@@ -87,7 +105,7 @@ function SheetPanel({
 		<View
 			role="dialog"
 			aria-modal={!isDialogOpen}
-			importantForAccessibility={isDialogOpen ? "no-hide-descendants" : "auto"}
+			{...getCoveredViewProps(isDialogOpen)}
 			aria-label={title}
 			onAccessibilityEscape={dismissSheet}
 			style={StyleSheet.absoluteFill}
@@ -99,7 +117,7 @@ function SheetPanel({
 				accessibilityLabel={null}
 				animationConfigs={STANDARD_TIMING}
 				topInset={insets.top + SPACING.gutter}
-				enablePanDownToClose={isDismissible}
+				enablePanDownToClose={canCloseAtOnce}
 				enableContentPanningGesture={isContentDraggable}
 				keyboardBlurBehavior="restore"
 				backdropComponent={renderBackdrop}

@@ -4,9 +4,13 @@ import {
 	type FocusEvent,
 	TextInput as NativeTextInput,
 	type TextInputProps as NativeTextInputProps,
+	Platform,
 } from "react-native";
 import { createThemedStyles, useTheme, useThemedStyles } from "@/theme/themeContext";
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from "@/theme/typography";
+
+/** iOS lightens `selectionColor` itself. Android draws it as given, which hides the selected text. */
+const SELECTION_ALPHA_HEX = Platform.OS === "android" ? "4D" : "";
 
 export interface TextInputProps extends NativeTextInputProps {
 	ref?: Ref<NativeTextInput>;
@@ -27,7 +31,9 @@ export function TextInput({ style, onFocus, ...props }: TextInputProps): ReactEl
 	return (
 		<NativeTextInput
 			placeholderTextColor={colors.textSecondary}
-			selectionColor={colors.accentText}
+			selectionColor={colors.accentText + SELECTION_ALPHA_HEX}
+			cursorColor={colors.accentText}
+			selectionHandleColor={colors.accentText}
 			keyboardAppearance={scheme}
 			maxFontSizeMultiplier={MAX_FONT_SCALE}
 			{...props}
