@@ -3,8 +3,8 @@ import type { Transaction } from "../database";
 import { ENTRY_LABEL_TOKENS } from "./labelTokens";
 import { type SearchDocument, tokenizeDocuments } from "./textTokens";
 
-/** Bounds the text that is in JavaScript at once: 5 million characters at the entry limit. */
-const BATCH_SIZE = 250;
+/** Bounds the text that is in JavaScript at once: 1 million characters at the entry limit. */
+const BATCH_SIZE = 50;
 
 /** Erasing one document in place takes about as long as rewriting the index of this many. */
 const SECURE_DELETE_COST = 200;

@@ -2,9 +2,9 @@ import { strToU8 } from "fflate";
 import { BackupError } from "@/domain/backup/backupError";
 import type { Manifest } from "@/domain/backup/manifest";
 import type { Task } from "../task";
+import type { ChunkConsumer } from "./readZipFile";
 
 const RECORDS_PER_CHUNK = 100;
-const DECODE_STEP_BYTES = 128 * 1024;
 
 /**
  * Encodes `fields` as members of a JSON object, one record a line, without ever building the whole
@@ -44,15 +44,14 @@ function rejectMalformedInput<Value>(parse: () => Value): Value {
 	}
 }
 
-/** `TextDecoder` drops a byte order mark. */
-export async function decodeManifestJson(bytes: Uint8Array, task: Task): Promise<unknown> {
+/** Parses the bytes that `readChunks` streams. `TextDecoder` drops a byte order mark. */
+export async function decodeManifestJson(
+	readChunks: (consumeChunk: ChunkConsumer) => Promise<void>,
+): Promise<unknown> {
 	const decoder = new TextDecoder("utf-8", { fatal: true });
-	const parts: string[] = [];
-	for (let start = 0; start < bytes.length; start += DECODE_STEP_BYTES) {
-		const end = start + DECODE_STEP_BYTES;
-		const options = { stream: end < bytes.length };
-		parts.push(rejectMalformedInput(() => decoder.decode(bytes.subarray(start, end), options)));
-		await task.yieldControl();
-	}
-	return rejectMalformedInput(() => JSON.parse(parts.join("")));
+	let text = "";
+	await readChunks(async (chunk) => {
+		text += rejectMalformedInput(() => decoder.decode(chunk, { stream: true }));
+	});
+	return rejectMalformedInput(() => JSON.parse(text + decoder.decode()));
 }

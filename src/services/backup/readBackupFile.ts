@@ -5,15 +5,15 @@ import { MANIFEST_FILE_NAME, type Manifest, type ManifestImage } from "@/domain/
 import { parseManifest } from "@/domain/backup/parseManifest";
 import type { FileReader } from "@/platform/fileStorage";
 import type { Task } from "../task";
-import { computeCrc32 } from "./checksum";
+import { updateCrc32 } from "./checksum";
 import { decodeManifestJson } from "./manifestCodec";
-import { readZipFile } from "./readZipFile";
+import { type ChunkConsumer, readZipFile } from "./readZipFile";
 import { listZipFiles, type ZipFile } from "./zipDirectory";
 
 export interface BackupContents {
 	manifest: Manifest;
-	/** Resolves to verified bytes. */
-	readImage(image: ManifestImage, task: Task): Promise<Uint8Array>;
+	/** Streams an image. Its bytes are verified only once this resolves. */
+	readImage(image: ManifestImage, task: Task, consumeChunk: ChunkConsumer): Promise<void>;
 }
 
 /** Checks everything that can be checked without reading the images. */
@@ -32,18 +32,25 @@ export async function readBackupFile(reader: FileReader, openTask: Task): Promis
 		{ name, size, crc32 }: ManifestImage,
 		damageCode: "damagedImage" | "damagedZip",
 		task: Task,
-	): Promise<Uint8Array> {
-		const bytes = await readZipFile(reader, getFile(name), damageCode, task);
-		if (bytes.length !== size || (await computeCrc32([bytes], task)) !== crc32) {
+		consumeChunk: ChunkConsumer,
+	): Promise<void> {
+		let actualSize = 0;
+		let actualCrc32 = 0;
+		await readZipFile(reader, getFile(name), damageCode, async (chunk) => {
+			actualSize += chunk.length;
+			actualCrc32 = await updateCrc32(actualCrc32, chunk, task);
+			await consumeChunk(chunk);
+		});
+		if (actualSize !== size || actualCrc32 !== crc32) {
 			throw new BackupError(damageCode, `"${name}" does not have size ${size} and CRC ${crc32}`);
 		}
-		return bytes;
 	}
 
 	const manifestFile = { ...getFile(MANIFEST_FILE_NAME), name: MANIFEST_FILE_NAME };
 	requireWithinLimit("manifestTooLarge", manifestFile.size, MAX_MANIFEST_BYTES);
-	const manifestBytes = await readVerifiedFile(manifestFile, "damagedZip", openTask);
-	const json = await decodeManifestJson(manifestBytes, openTask);
+	const json = await decodeManifestJson((consumeChunk) =>
+		readVerifiedFile(manifestFile, "damagedZip", openTask, consumeChunk),
+	);
 	const manifest = await parseManifest(json, openTask.yieldControl);
 
 	for (const { name } of zipFiles) requireSafeFileName(name);
@@ -52,5 +59,9 @@ export async function readBackupFile(reader: FileReader, openTask: Task): Promis
 		requireWithinLimit("imageTooLarge", file.size, MAX_IMAGE_BYTES);
 		requireWithinLimit("excessData", file.size, size);
 	}
-	return { manifest, readImage: (image, task) => readVerifiedFile(image, "damagedImage", task) };
+	return {
+		manifest,
+		readImage: (image, task, consumeChunk) =>
+			readVerifiedFile(image, "damagedImage", task, consumeChunk),
+	};
 }

@@ -1,62 +1,62 @@
 import { Inflate } from "fflate";
 import { BackupError, type BackupErrorCode, requireWithinLimit } from "@/domain/backup/backupError";
 import type { FileReader } from "@/platform/fileStorage";
-import type { Task } from "../task";
 import { findDataOffset, readRange, type ZipFile } from "./zipDirectory";
 
 const STORED = 0;
 const DEFLATED = 8;
 
+const STORED_STEP_BYTES = 512 * 1024;
 /** Deflate expands at most 1,032 times, so one step produces under 17 MB. */
-const INFLATE_STEP_BYTES = 16 * 1024;
+const DEFLATED_STEP_BYTES = 16 * 1024;
 
-/** Stops as soon as the output exceeds the declared size. */
-async function inflateFile(
-	reader: FileReader,
-	file: ZipFile,
-	damageCode: BackupErrorCode,
-	task: Task,
-): Promise<Uint8Array> {
-	const dataOffset = await findDataOffset(reader, file);
-	const output = new Uint8Array(file.size);
-	let outputLength = 0;
-	const inflate = new Inflate((chunk) => {
-		if (outputLength + chunk.length <= output.length) output.set(chunk, outputLength);
-		outputLength += chunk.length;
-	});
-	for (let offset = 0; offset < file.compressedSize; offset += INFLATE_STEP_BYTES) {
-		const length = Math.min(INFLATE_STEP_BYTES, file.compressedSize - offset);
-		const input = await readRange(reader, dataOffset + offset, length);
+export type ChunkConsumer = (chunk: Uint8Array) => Promise<void>;
+type ChunkDecoder = (input: Uint8Array, isFinal: boolean) => Uint8Array[];
+
+function createInflater(name: string, damageCode: BackupErrorCode): ChunkDecoder {
+	const chunks: Uint8Array[] = [];
+	const inflate = new Inflate((chunk) => chunks.push(chunk));
+	return (input, isFinal) => {
 		try {
-			inflate.push(input, offset + length === file.compressedSize);
+			inflate.push(input, isFinal);
 		} catch (error) {
-			throw new BackupError(damageCode, `"${file.name}" does not inflate`, { cause: error });
+			throw new BackupError(damageCode, `"${name}" does not inflate`, { cause: error });
 		}
-		requireWithinLimit("excessData", outputLength, file.size);
-		await task.yieldControl();
-	}
-	return output.subarray(0, outputLength);
+		return chunks.splice(0);
+	};
 }
 
-/** Allocates at most `file.size` bytes, which the caller must have checked. Verifies no checksum. */
+/** Streams the content, and stops as soon as it exceeds `file.size`. Verifies no checksum. */
 export async function readZipFile(
 	reader: FileReader,
 	file: ZipFile,
 	damageCode: BackupErrorCode,
-	task: Task,
-): Promise<Uint8Array> {
-	const { name, isEncrypted, compressionMethod } = file;
+	consumeChunk: ChunkConsumer,
+): Promise<void> {
+	const { name, isEncrypted, compressionMethod, compressedSize } = file;
 	if (isEncrypted || ![STORED, DEFLATED].includes(compressionMethod)) {
 		throw new BackupError(
 			"unsupportedZip",
 			`"${name}" has isEncrypted ${isEncrypted} and compressionMethod ${compressionMethod}`,
 		);
 	}
-	if (compressionMethod === DEFLATED) {
-		// Deflate adds 5 bytes to each 64 KB that it cannot compress; no encoder doubles the size.
-		requireWithinLimit("excessData", file.compressedSize, 2 * file.size + INFLATE_STEP_BYTES);
-		return inflateFile(reader, file, damageCode, task);
+	// Deflate adds 5 bytes to each 64 KB that it cannot compress; no encoder doubles the size.
+	requireWithinLimit("excessData", compressedSize, 2 * file.size + DEFLATED_STEP_BYTES);
+	const isStored = compressionMethod === STORED;
+	const stepBytes = isStored ? STORED_STEP_BYTES : DEFLATED_STEP_BYTES;
+	const decodeChunk: ChunkDecoder = isStored
+		? (input) => [input]
+		: createInflater(name, damageCode);
+	const dataOffset = await findDataOffset(reader, file);
+
+	let outputLength = 0;
+	for (let offset = 0; offset < compressedSize; offset += stepBytes) {
+		const length = Math.min(stepBytes, compressedSize - offset);
+		const input = await readRange(reader, dataOffset + offset, length);
+		for (const chunk of decodeChunk(input, offset + length === compressedSize)) {
+			outputLength += chunk.length;
+			requireWithinLimit("excessData", outputLength, file.size);
+			if (chunk.length > 0) await consumeChunk(chunk);
+		}
 	}
-	requireWithinLimit("excessData", file.compressedSize, file.size);
-	return readRange(reader, await findDataOffset(reader, file), file.compressedSize);
 }

@@ -7,7 +7,8 @@ import {
 	type ManifestImage,
 } from "@/domain/backup/manifest";
 import { createImagePaths } from "../files/imageStore";
-import { requireFreeSpace, writeVerifiedFile } from "../files/safeWrites";
+import { requireFreeSpace } from "../files/safeWrites";
+import { writeStreamedFile } from "../files/writeStreamedFile";
 import type { ServiceContext } from "../serviceContext";
 import type { Task } from "../task";
 import { type AddedLabelCounts, insertRecords } from "./insertRecords";
@@ -64,7 +65,9 @@ export async function restoreContents(
 		async () => {
 			for (const [index, { copies }] of plan.entries()) {
 				for (const { image, targetPath } of copies) {
-					await writeVerifiedFile(documentFiles, targetPath, await readImage(image, task));
+					await writeStreamedFile(documentFiles, targetPath, image.size, (writeBytes) =>
+						readImage(image, task, writeBytes),
+					);
 				}
 				await task.yieldControl({ completedCount: index + 1, totalCount: plan.length });
 			}

@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import fc from "fast-check";
 import { EMPTY_FILTER } from "@/domain/archiveQuery";
 import { ENHANCE_MODES } from "@/domain/models";
@@ -15,6 +16,7 @@ import {
 	openArchiveWith,
 	readArchiveContents,
 	restoreBytes,
+	rewriteBackup,
 } from "@/test/backupFixtures";
 import { readAllPages } from "@/test/searchPages";
 import { openTestArchive } from "@/test/testArchive";
@@ -116,4 +118,22 @@ it("restores more entries than fit in one page of the snapshot, in the same orde
 	const { addedEntryCount } = await restoreBytes(target, await createBackupBytes(source));
 	expect(addedEntryCount).toBe(201);
 	expect(await readArchiveContents(target)).toEqual(await readArchiveContents(source));
+});
+
+it.each([
+	["stored", (bytes) => bytes],
+	["deflated", (bytes) => rewriteBackup(bytes, () => {})],
+])("restores a %s image and manifest that span several reads", async (_kind, repack) => {
+	const source = await openTestArchive();
+	const { id, imagePath } = await source.addEntry();
+	const image = randomBytes(1_200_000);
+	await source.adapters.documentFiles.writeBytes(imagePath, image);
+	const summaryText = "é会😀".repeat(150_000);
+	await addAiResults(source, id, summaryText, []);
+
+	const target = await openTestArchive();
+	await restoreBytes(target, await repack(await createBackupBytes(source)));
+	const { entries, aiResults } = await readArchiveContents(target);
+	expect(image.equals(entries[0].image)).toBe(true);
+	expect(aiResults[0].summaryText).toBe(summaryText);
 });

@@ -35,17 +35,27 @@ function runInfoZip(text, options) {
 	return bytes;
 }
 
+async function collectChunks(readChunks) {
+	const chunks = [];
+	await readChunks(async (chunk) => void chunks.push(chunk));
+	return Buffer.concat(chunks);
+}
+
 async function readFirstFile(bytes) {
 	const reader = createReader(bytes);
 	const [file] = await listZipFiles(reader, createTask());
-	return Buffer.from(await readZipFile(reader, file, "damagedZip", createTask()));
+	return collectChunks((consumeChunk) => readZipFile(reader, file, "damagedZip", consumeChunk));
 }
 
 async function readWholeBackup(bytes) {
 	const task = createTask();
 	const { manifest, readImage } = await readBackupFile(createReader(bytes), task);
-	const images = await Promise.all(manifest.images.map((image) => readImage(image, task)));
-	return { manifest, images: images.map((image) => Buffer.from(image).toString("hex")) };
+	const images = await Promise.all(
+		manifest.images.map((image) =>
+			collectChunks((consumeChunk) => readImage(image, task, consumeChunk)),
+		),
+	);
+	return { manifest, images: images.map((image) => image.toString("hex")) };
 }
 
 it.each([65_535, 65_536])(

@@ -1,7 +1,7 @@
 import { Zip, type ZipInputFile } from "fflate";
 import type { FileWriter } from "@/platform/fileStorage";
 import type { Task } from "../task";
-import { computeCrc32, sumLengths } from "./checksum";
+import { sumLengths, updateCrc32 } from "./checksum";
 
 export interface ZipWriter {
 	/** Stores the concatenated `chunks` uncompressed. */
@@ -28,7 +28,8 @@ export function createZipWriter(writeBytes: FileWriter["write"], task: Task): Zi
 	return {
 		async addFile(name, chunks) {
 			const size = sumLengths(chunks);
-			const crc32 = await computeCrc32(chunks, task);
+			let crc32 = 0;
+			for (const chunk of chunks) crc32 = await updateCrc32(crc32, chunk, task);
 			// Unlike ZipPassThrough, a plain ZipInputFile takes the checksum that the manifest also needs.
 			const file: ZipInputFile = { filename: name, compression: 0, size, crc: crc32 };
 			zip.add(file);
