@@ -47,6 +47,16 @@ describe("renderScan", () => {
 		expect(findRedCorners(imageBytes).indexOf(true)).toBe(quarterTurns);
 	});
 
+	it("gives the same file when the GPU drops the draw", () => {
+		const expectedFiles = renderPhoto(markedPhoto, {});
+		const surface = graphics.Skia.Surface.Make(SIZE.width, SIZE.height);
+		const canvas = surface.getCanvas();
+		canvas.drawPaint = () => undefined;
+		surface.getCanvas = () => canvas;
+		jest.spyOn(graphics.Skia.Surface, "MakeOffscreen").mockReturnValueOnce(surface);
+		expect(renderPhoto(markedPhoto, {})).toEqual(expectedFiles);
+	});
+
 	it("gives the same file after five quarter turns as after one", () => {
 		expect(renderPhoto(markedPhoto, { quarterTurns: 5 })).toEqual(
 			renderPhoto(markedPhoto, { quarterTurns: 1 }),

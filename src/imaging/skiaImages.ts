@@ -70,11 +70,37 @@ export function drawImage(graphics: Graphics, size: Size, draw: DrawCallback): S
 	return withDisposal((track) => drawOnWhite(graphics, track(surface), draw));
 }
 
-/** Like `drawImage`, on the GPU when it can allocate the surface. The result is in CPU memory. */
+function clearFirstPixel({ Skia, BlendMode }: Graphics, canvas: SkCanvas): void {
+	withDisposal((track) => {
+		const paint = track(Skia.Paint());
+		paint.setBlendMode(BlendMode.Clear);
+		canvas.drawRect(Skia.XYWHRect(0, 0, 1, 1), paint);
+	});
+}
+
+function isFirstPixelOpaque({ AlphaType, ColorType }: Graphics, image: SkImage): boolean {
+	const info = { width: 1, height: 1, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+	return image.readPixels(0, 0, info)?.[3] === 255;
+}
+
+/**
+ * Like `drawImage`, for a `draw` that covers the canvas. The result is in CPU memory.
+ * Skia reports no error when the GPU drops a draw, as iOS does for an app in the background, and a
+ * blank scan would be saved. So the first pixel starts transparent, and if it stays so the CPU draws.
+ */
 export function drawImageOnGpu(graphics: Graphics, size: Size, draw: DrawCallback): SkImage {
 	const surface = graphics.Skia.Surface.MakeOffscreen(size.width, size.height);
 	if (!surface) return drawImage(graphics, size, draw);
-	return withDisposal((track) => copyToRaster(track(drawOnWhite(graphics, track(surface), draw))));
+	const image = withDisposal((track) => {
+		const texture = drawOnWhite(graphics, track(surface), (canvas) => {
+			clearFirstPixel(graphics, canvas);
+			draw(canvas);
+		});
+		return copyToRaster(track(texture));
+	});
+	if (isFirstPixelOpaque(graphics, image)) return image;
+	image.dispose();
+	return drawImage(graphics, size, draw);
 }
 
 /** The file has no metadata. */
