@@ -1,7 +1,8 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ColorSchemeContext } from "@/theme/themeContext";
 import { type ColorScheme, RADII, SPACING, THEMES } from "@/theme/tokens";
 import { Button } from "./Button";
@@ -32,6 +33,8 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactElement {
 	const { t } = useTranslation();
 	const { colors, shadows } = THEMES[scheme];
+	const { top, bottom } = useSafeAreaInsets();
+	const paddingVertical = Math.max(top, bottom, SPACING.section);
 	const dialogStyle = StyleSheet.flatten([
 		styles.dialog,
 		{ backgroundColor: colors.background, borderColor: colors.border, boxShadow: shadows.floating },
@@ -41,17 +44,25 @@ export function ConfirmationDialog({
 		<AlertDialog.Root open onOpenChange={() => onAnswer(false)}>
 			<AlertDialog.Portal>
 				<ColorSchemeContext value={scheme}>
-					<View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}>
+					<View
+						style={[
+							StyleSheet.absoluteFill,
+							styles.scrim,
+							{ backgroundColor: colors.scrim, paddingVertical },
+						]}
+					>
 						{/* If it were flattened, VoiceOver's escape gesture would not reach it. */}
 						<AlertDialog.Content aria-modal collapsable={false} style={dialogStyle}>
-							<AlertDialog.Title asChild>
-								<Text variant="heading" numberOfLines={4}>
-									{title}
-								</Text>
-							</AlertDialog.Title>
-							<AlertDialog.Description asChild>
-								<Text color="textSecondary">{message}</Text>
-							</AlertDialog.Description>
+							<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
+								<AlertDialog.Title asChild>
+									<Text variant="heading" numberOfLines={4}>
+										{title}
+									</Text>
+								</AlertDialog.Title>
+								<AlertDialog.Description asChild>
+									<Text color="textSecondary">{message}</Text>
+								</AlertDialog.Description>
+							</ScrollView>
 							<View style={styles.actions}>
 								<Button
 									label={cancelLabel ?? t("common.cancel")}
@@ -75,17 +86,18 @@ export function ConfirmationDialog({
 }
 
 const styles = StyleSheet.create({
-	scrim: { alignItems: "center", justifyContent: "center", padding: SPACING.section },
+	scrim: { alignItems: "center", justifyContent: "center", paddingHorizontal: SPACING.section },
 	dialog: {
 		width: "100%",
 		maxWidth: 400,
-		gap: 8,
+		maxHeight: "100%",
 		padding: SPACING.section,
 		borderRadius: RADII.sheet,
 		borderWidth: 1,
 		outlineWidth: 0,
 		outlineStyle: "solid",
 	},
-	actions: { flexDirection: "row", flexWrap: "wrap", gap: 10, marginTop: 14 },
+	texts: { gap: 8 },
+	actions: { flexDirection: "row", flexWrap: "wrap", gap: 10, marginTop: SPACING.section },
 	action: { flexGrow: 1, minWidth: "45%", maxWidth: "100%", minHeight: 50 },
 });

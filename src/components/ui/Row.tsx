@@ -46,16 +46,18 @@ export function Row({
 		<>
 			{leading ?? (icon && <IconTile icon={icon} color={color} />)}
 			<View style={styles.texts}>
-				<Text variant={subtitle ? "rowStrong" : "row"} color={color}>
-					{title}
-				</Text>
+				<View style={styles.titleLine}>
+					<Text variant={subtitle ? "rowStrong" : "row"} color={color} style={styles.title}>
+						{title}
+					</Text>
+					{value !== undefined && <Text color="textSecondary">{value}</Text>}
+				</View>
 				{subtitle !== undefined && (
 					<Text variant="caption" color="textSecondary">
 						{subtitle}
 					</Text>
 				)}
 			</View>
-			{value !== undefined && <Text color="textSecondary">{value}</Text>}
 			{hasChevron ? <Icon icon={ChevronRight} size={18} color="textSecondary" /> : trailing}
 		</>
 	);
@@ -65,7 +67,7 @@ export function Row({
 			{onPress ? (
 				<Touchable
 					role={role}
-					aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
+					aria-label={[title, value, subtitle].filter(Boolean).join(", ")}
 					aria-checked={isChecked}
 					haptic={isChecked === undefined ? "light" : "selection"}
 					disabled={disabled}
@@ -94,6 +96,15 @@ const styles = StyleSheet.create({
 	},
 	tallContent: { minHeight: 64 },
 	texts: { flex: 1, gap: 1 },
+	// With large text the value wraps below the title instead of squeezing it.
+	titleLine: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		columnGap: 12,
+	},
+	title: { flexShrink: 1 },
 	// Lines the action's icon up with the card's padding while its touch target stays whole.
 	action: { marginRight: -12 },
 });

@@ -126,6 +126,15 @@ describe("Adjust", () => {
 		expect(await services.drafts.listDrafts()).toHaveLength(0);
 	});
 
+	it("lets the user leave with the photo kept after a save fails for lack of space", async () => {
+		const { adapters } = await openAdjust();
+		adapters.documentFiles.getAvailableBytes = async () => 0;
+		await pressControl("Save");
+		await screen.findByText("Not enough space");
+		await pressControl("Back");
+		expect(await screen.findByText("Unsaved photo")).toBeOnTheScreen();
+	});
+
 	it("leaves a photo that cannot be opened as a draft", async () => {
 		await resumeDraft(new Uint8Array(9));
 		await screen.findByText("Couldn't open this photo");

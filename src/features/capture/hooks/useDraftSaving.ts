@@ -2,6 +2,7 @@ import { CommonActions, useNavigation, usePreventRemove } from "@react-navigatio
 import { useMutation } from "@tanstack/react-query";
 import { useDiscardConfirmation } from "@/components/drafts/useDiscardConfirmation";
 import type { Adjustments } from "@/domain/adjustments";
+import { StorageFullError } from "@/domain/errors";
 import { useAdapters, useArchiveView, useServices } from "@/stores/appContext";
 import { waitForPaint } from "../waitForPaint";
 
@@ -11,7 +12,7 @@ interface DraftSaving {
 	saveScan(adjustments: Adjustments): void;
 }
 
-/** Saves the draft and opens Entry edit. While `isGuarded`, any other exit asks to discard it. */
+/** Saves the draft and opens Entry edit. While `isGuarded`, leaving unsaved asks to discard it. */
 export function useDraftSaving(draftId: string, isGuarded: boolean): DraftSaving {
 	const navigation = useNavigation();
 	const { haptics } = useAdapters();
@@ -40,8 +41,8 @@ export function useDraftSaving(draftId: string, isGuarded: boolean): DraftSaving
 
 	usePreventRemove(isGuarded, ({ data: { action } }) => {
 		const leaveScreen = (): void => navigation.dispatch(action);
-		// Only `openSavedEntry` resets the stack.
-		if (action.type === "RESET") leaveScreen();
+		// Only `openSavedEntry` resets the stack. On a full disk the user leaves to free space.
+		if (action.type === "RESET" || saving.error instanceof StorageFullError) leaveScreen();
 		else if (!saving.isPending) confirmDiscard(draftId, leaveScreen);
 	});
 
