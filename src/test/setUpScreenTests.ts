@@ -1,9 +1,14 @@
+import "./unmountAfterEach";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Native's mock reports a `fontScale` of 2, which selects the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 } });
 
 // The query cache's five-minute expiry timers must not keep the process alive.
 timeoutManager.setTimeoutProvider({
