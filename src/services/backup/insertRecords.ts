@@ -71,13 +71,17 @@ export async function insertRecords(
 	newEntries: readonly ManifestEntry[],
 	task: Task,
 ): Promise<AddedLabelCounts> {
-	const firstSortOrder = await getNextSortOrder(transaction);
+	const categoryIds = await listIds(transaction, "categories");
 	const categories = await mergeLabels(
 		manifest.categories,
-		await listIds(transaction, "categories"),
+		categoryIds,
 		(name) => findCategoryByName(transaction, name),
-		(category) =>
-			insertCategory(transaction, { ...category, sortOrder: firstSortOrder + category.sortOrder }),
+		async (category) => {
+			// The backup's order is kept in an archive without categories, and appended in any other.
+			const sortOrder =
+				categoryIds.size === 0 ? category.sortOrder : await getNextSortOrder(transaction);
+			await insertCategory(transaction, { ...category, sortOrder });
+		},
 	);
 	const tags = await mergeLabels(
 		manifest.tags,

@@ -10,6 +10,7 @@ import {
 	openSourceArchive,
 	readArchiveContents,
 	restoreBytes,
+	rewriteBackup,
 } from "@/test/backupFixtures";
 import { FAULT_KINDS, runWithEachFault } from "@/test/faultInjection";
 import { openTestArchive } from "@/test/testArchive";
@@ -109,6 +110,20 @@ describe("Merge", () => {
 			{ name: "work", entryCount: 2 },
 			{ name: "errands", entryCount: 1 },
 		]);
+	});
+
+	it("leaves an archive whose backup restores, whatever the merged sort order", async () => {
+		const archive = await openTestArchive();
+		await archive.addEntry({ categoryName: "Home" });
+		const bytes = await rewriteBackup(
+			await createBackupBytes(await openSourceArchive()),
+			(manifest) => {
+				manifest.categories[0].sortOrder = 2 ** 31 - 1;
+			},
+		);
+		await restoreBytes(archive, bytes, "merge");
+		const result = await restoreBytes(await openTestArchive(), await createBackupBytes(archive));
+		expect(result.addedCategoryCount).toBe(2);
 	});
 
 	it("reports what it added", async () => {
