@@ -151,9 +151,15 @@ describe("the count of entries without a backup", () => {
 		expect(await services.backup.countEntriesWithoutBackup()).toBe(1);
 	});
 
-	it("is unchanged when the user cancels the share sheet", async () => {
+	it("is 0 once the user confirms that the backup was saved", async () => {
+		const { services } = await openArchiveWith("A", "B");
+		await services.backup.markBackedUp(await services.backup.createBackup());
+		expect(await services.backup.countEntriesWithoutBackup()).toBe(0);
+	});
+
+	it.each(["cancelled", "unknown"])("is unchanged after the share outcome %s", async (outcome) => {
 		const { services, adapters } = await openArchiveWith("A", "B");
-		adapters.shareSheet.shareFiles = async () => "cancelled";
+		adapters.shareSheet.shareFiles = async () => outcome;
 		await services.backup.shareBackup(await services.backup.createBackup());
 		expect(await services.backup.countEntriesWithoutBackup()).toBe(2);
 	});

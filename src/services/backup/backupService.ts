@@ -5,13 +5,13 @@ import {
 	markEntriesBackedUp,
 } from "@/database/backupRepository";
 import { countEntriesWithMissingImages } from "@/domain/backup/manifest";
+import type { ShareOutcome } from "@/platform/system";
+import { CACHE_DIRECTORIES } from "../files/cacheDirectories";
 import { IMAGE_DIRECTORY } from "../files/imageStore";
 import type { ServiceContext } from "../serviceContext";
 import { createTask, type Task, type TaskOptions } from "../task";
 import { readSnapshot } from "./readSnapshot";
 import { writeBackupFile } from "./writeBackupFile";
-
-const BACKUP_DIRECTORY = "backups";
 
 export interface BackupFile {
 	fileName: string;
@@ -25,10 +25,10 @@ export interface BackupFile {
 export interface BackupService {
 	/** Writes a zip into the cache, in place of the previous one. A failure leaves no file. */
 	createBackup(options?: TaskOptions): Promise<BackupFile>;
-	/** Opens the share sheet. Unless the user cancels it, the entries then count as backed up. */
-	shareBackup(file: BackupFile): Promise<"shared" | "cancelled">;
-	/** Not called after sharing: on Android the target may still be reading the file. */
-	deleteBackupFiles(): Promise<void>;
+	/** Opens the share sheet. The file is kept: on Android the target may still be reading it. */
+	shareBackup(file: BackupFile): Promise<ShareOutcome>;
+	/** `shareBackup` calls this on the outcome "shared". On "unknown", ask the user first. */
+	markBackedUp(file: BackupFile): Promise<void>;
 	countEntriesWithoutBackup(): Promise<number>;
 	/** The images and the database together. */
 	getArchiveBytes(): Promise<number>;
@@ -37,12 +37,16 @@ export interface BackupService {
 export function createBackupService(context: ServiceContext): BackupService {
 	const { adapters, database, imageStore } = context;
 	const { cacheFiles, documentFiles, shareSheet } = adapters;
-	const deleteBackupFiles = (): Promise<void> => cacheFiles.deletePath(BACKUP_DIRECTORY);
+	const deleteBackupFiles = (): Promise<void> => cacheFiles.deletePath(CACHE_DIRECTORIES.backups);
+
+	function markBackedUp({ entryIds }: BackupFile): Promise<void> {
+		return database.runTransaction((transaction) => markEntriesBackedUp(transaction, entryIds));
+	}
 
 	async function writeBackup(task: Task): Promise<BackupFile> {
 		const snapshot = await readSnapshot(context, task);
 		const fileName = `Wipeproof backup ${format(snapshot.createdAt, "yyyy-MM-dd HHmm")}.zip`;
-		const path = `${BACKUP_DIRECTORY}/${fileName}`;
+		const path = `${CACHE_DIRECTORIES.backups}/${fileName}`;
 		const { manifest, byteCount } = await writeBackupFile(adapters, path, snapshot, task);
 		return {
 			fileName,
@@ -63,15 +67,14 @@ export function createBackupService(context: ServiceContext): BackupService {
 				throw error;
 			}
 		},
-		async shareBackup({ fileName, entryIds }) {
-			const uri = cacheFiles.getUri(`${BACKUP_DIRECTORY}/${fileName}`);
+		async shareBackup(file) {
+			const { fileName } = file;
+			const uri = cacheFiles.getUri(`${CACHE_DIRECTORIES.backups}/${fileName}`);
 			const outcome = await shareSheet.shareFiles([{ uri, fileName, mimeType: "application/zip" }]);
-			if (outcome === "shared") {
-				await database.runTransaction((transaction) => markEntriesBackedUp(transaction, entryIds));
-			}
+			if (outcome === "shared") await markBackedUp(file);
 			return outcome;
 		},
-		deleteBackupFiles,
+		markBackedUp,
 		countEntriesWithoutBackup: () => countEntriesWithoutBackup(database),
 		getArchiveBytes: async () =>
 			(await documentFiles.getDirectorySize(IMAGE_DIRECTORY)) + (await getDatabaseBytes(database)),

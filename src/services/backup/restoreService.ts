@@ -2,14 +2,13 @@ import { v4 as createUuid } from "uuid";
 import { listIds } from "@/database/backupRepository";
 import { countEntriesWithMissingImages } from "@/domain/backup/manifest";
 import type { FileReader } from "@/platform/fileStorage";
+import { CACHE_DIRECTORIES } from "../files/cacheDirectories";
 import { writeWithinFreeSpace } from "../files/safeWrites";
 import type { RecognitionService } from "../recognition/recognitionService";
 import type { ServiceContext } from "../serviceContext";
 import { createTask, type TaskOptions } from "../task";
 import { type BackupContents, readBackupFile } from "./readBackupFile";
 import { type RestoreMode, type RestoreResult, restoreContents } from "./restoreContents";
-
-const STAGING_DIRECTORY = "restore";
 
 export interface BackupPreview {
 	createdAt: number;
@@ -32,7 +31,6 @@ export interface OpenBackup {
 export interface RestoreService {
 	/** Copies and validates a picked file. Rejects with a `BackupError` if it cannot be restored. */
 	openBackup(uri: string, options?: TaskOptions): Promise<OpenBackup>;
-	deleteStagingFiles(): Promise<void>;
 }
 
 export function createRestoreService(
@@ -64,7 +62,7 @@ export function createRestoreService(
 
 	return {
 		async openBackup(uri, openOptions) {
-			const path = `${STAGING_DIRECTORY}/${createUuid()}.zip`;
+			const path = `${CACHE_DIRECTORIES.restoreStaging}/${createUuid()}.zip`;
 			let reader: FileReader | undefined;
 
 			async function close(): Promise<void> {
@@ -89,6 +87,5 @@ export function createRestoreService(
 				throw error;
 			}
 		},
-		deleteStagingFiles: () => cacheFiles.deletePath(STAGING_DIRECTORY),
 	};
 }

@@ -59,6 +59,12 @@ describe("sharing", () => {
 		expect(await shareEntries("text", await addEntries("Plan"))).toEqual({ status: "cancelled" });
 	});
 
+	it("reports an unknown outcome of the share sheet as shared", async () => {
+		adapters.shareSheet.shareFiles = async () => "unknown";
+		const result = await shareEntries("text", await addEntries("Plan"));
+		expect(result).toMatchObject({ status: "shared" });
+	});
+
 	it.each(["pdf", "jpeg"])("refuses 101 entries as %s", async (format) => {
 		const [entry] = await addEntries("Plan");
 		await expect(shareEntries(format, Array(101).fill(entry))).rejects.toThrow(RangeError);

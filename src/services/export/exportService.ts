@@ -77,9 +77,9 @@ export function createExportService(
 		});
 		await reportProgress(entryIds.length);
 
-		const status = await shareSheet.shareFiles(files);
+		const outcome = await shareSheet.shareFiles(files);
 		closedAtByDirectory.set(directory, Date.now());
-		return status === "shared" ? { status, ...summary } : { status };
+		return outcome === "cancelled" ? { status: "cancelled" } : { status: "shared", ...summary };
 	}
 
 	return {
