@@ -7,7 +7,7 @@ import {
 	MAX_TODO_LENGTH,
 } from "../limits";
 import { AI_RESULT_KINDS, ENHANCE_MODES, type Entry, OCR_STATUSES } from "../models";
-import { countCodePoints } from "../text/characters";
+import { type PackedWordBox, packWordBox, unpackWordBox } from "../recognition/packedWordBox";
 
 export const FORMAT_VERSION = 1;
 export const MANIFEST_FILE_NAME = "manifest.json";
@@ -15,19 +15,6 @@ export const MANIFEST_FILE_NAME = "manifest.json";
 /** The database multiplies `createdAt` by 1,000, and the product must be a safe integer. */
 const MAX_TIMESTAMP = 9e12;
 const MAX_ID_LENGTH = 64;
-
-/** The manifest gives word positions in whole thousandths of the image. */
-const COORDINATE_SCALE = 1000;
-
-/** zod's `max` counts UTF-16 code units, but the archive's limits are in code points. */
-function createTextSchema(maxLength: number): z.ZodString {
-	return z
-		.string()
-		.max(2 * maxLength, { abort: true })
-		.refine((text) => text.length <= maxLength || countCodePoints(text) <= maxLength);
-}
-
-type ManifestWordBox = [text: string, x: number, y: number, width: number, height: number];
 
 function isWordBox(value: unknown): boolean {
 	return (
@@ -38,23 +25,24 @@ function isWordBox(value: unknown): boolean {
 }
 
 /** Word boxes are most of a manifest, and `z.tuple` would copy each one. */
-const wordBoxesSchema = z.custom<ManifestWordBox[]>(
+const wordBoxesSchema = z.custom<PackedWordBox[]>(
 	(value) => Array.isArray(value) && value.every(isWordBox),
 );
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
 const timestampSchema = z.int().min(-MAX_TIMESTAMP).max(MAX_TIMESTAMP);
 
+/** zod's `max` counts code points, as the archive's limits do. */
 export const RECORD_SCHEMAS = {
 	categories: z.object({
 		id: idSchema,
-		name: createTextSchema(MAX_CATEGORY_NAME_LENGTH).min(1),
+		name: z.string().max(MAX_CATEGORY_NAME_LENGTH).min(1),
 		colour: z.string().regex(/^#[0-9a-f]{6}$/i),
 		sortOrder: z.int32(),
 	}),
-	tags: z.object({ id: idSchema, name: createTextSchema(MAX_TAG_NAME_LENGTH).min(1) }),
+	tags: z.object({ id: idSchema, name: z.string().max(MAX_TAG_NAME_LENGTH).min(1) }),
 	entries: z.object({
 		id: idSchema,
-		title: createTextSchema(MAX_TITLE_LENGTH).min(1),
+		title: z.string().max(MAX_TITLE_LENGTH).min(1),
 		titleEdited: z.boolean(),
 		imagePath: z.string(),
 		thumbPath: z.string(),
@@ -62,7 +50,7 @@ export const RECORD_SCHEMAS = {
 		height: z.int().positive(),
 		enhanceMode: z.enum(ENHANCE_MODES),
 		categoryId: idSchema.nullable(),
-		ocrText: createTextSchema(MAX_OCR_TEXT_LENGTH),
+		ocrText: z.string().max(MAX_OCR_TEXT_LENGTH),
 		ocrStatus: z.enum(OCR_STATUSES),
 		ocrEdited: z.boolean(),
 		wordBoxes: wordBoxesSchema,
@@ -84,7 +72,7 @@ export const RECORD_SCHEMAS = {
 	todos: z.object({
 		id: idSchema,
 		aiResultId: idSchema,
-		text: createTextSchema(MAX_TODO_LENGTH).min(1),
+		text: z.string().max(MAX_TODO_LENGTH).min(1),
 		done: z.boolean(),
 		position: z.int(),
 	}),
@@ -110,29 +98,11 @@ export type ManifestImage = Manifest["images"][number];
 export type ArchiveSnapshot = Omit<Manifest, "images" | "missingImages">;
 
 export function convertToManifestEntry(entry: Entry): ManifestEntry {
-	return {
-		...entry,
-		wordBoxes: entry.wordBoxes.map(({ text, x, y, width, height }) => [
-			text,
-			Math.round(x * COORDINATE_SCALE),
-			Math.round(y * COORDINATE_SCALE),
-			Math.round(width * COORDINATE_SCALE),
-			Math.round(height * COORDINATE_SCALE),
-		]),
-	};
+	return { ...entry, wordBoxes: entry.wordBoxes.map(packWordBox) };
 }
 
 export function convertFromManifestEntry(entry: ManifestEntry): Entry {
-	return {
-		...entry,
-		wordBoxes: entry.wordBoxes.map(([text, x, y, width, height]) => ({
-			text,
-			x: x / COORDINATE_SCALE,
-			y: y / COORDINATE_SCALE,
-			width: width / COORDINATE_SCALE,
-			height: height / COORDINATE_SCALE,
-		})),
-	};
+	return { ...entry, wordBoxes: entry.wordBoxes.map(unpackWordBox) };
 }
 
 export function listImageNames(entry: Pick<Entry, "imagePath" | "thumbPath">): string[] {
