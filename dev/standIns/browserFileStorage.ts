@@ -90,10 +90,6 @@ export async function openBrowserFileStorage(
 			};
 		},
 		importFile: async (sourceUri, path) => setFile(path, await fetchBlob(sourceUri)),
-		async moveFile(sourcePath, targetPath) {
-			await setFile(targetPath, getFile(sourcePath));
-			await setFile(sourcePath, null);
-		},
 		async deletePath(path) {
 			const deletedPaths = files.has(path) ? [path] : listPaths(path);
 			await Promise.all(deletedPaths.map((deletedPath) => setFile(deletedPath, null)));

@@ -25,7 +25,6 @@ export interface FileStorage {
 	openReader(path: string): Promise<FileReader>;
 	/** Copies a file that the camera or a picker returned. */
 	importFile(sourceUri: string, path: string): Promise<void>;
-	moveFile(sourcePath: string, targetPath: string): Promise<void>;
 	/** Deletes a file or a whole directory. A missing path is not an error. */
 	deletePath(path: string): Promise<void>;
 	/** Names of the files directly in `directory`; empty when it does not exist. */

@@ -45,8 +45,6 @@ export function createFileStorage(root: Directory): FileStorage {
 		},
 		importFile: async (sourceUri, path) =>
 			new File(sourceUri).copy(prepareTarget(path), { overwrite: true }),
-		moveFile: async (sourcePath, targetPath) =>
-			new File(root, sourcePath).move(prepareTarget(targetPath), { overwrite: true }),
 		async deletePath(path) {
 			// `exists` is false for the wrong kind of node, as well as for a missing one.
 			const file = new File(root, path);
