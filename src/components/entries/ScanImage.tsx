@@ -1,4 +1,4 @@
-import { Image } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -54,6 +54,14 @@ export function ScanImage({
 		width: formatPercent(Math.min(1, relativeWidth)),
 		height: formatPercent(Math.min(1, 1 / relativeWidth)),
 	};
+	const sharedImageProps: ImageProps = {
+		contentFit: "fill",
+		// The default disk cache would keep a copy of a deleted scan.
+		cachePolicy: "memory",
+		recyclingKey: entry.id,
+		accessibilityLabel: "",
+		style: StyleSheet.absoluteFill,
+	};
 
 	function handleError(): void {
 		setFailedPath(path);
@@ -66,19 +74,16 @@ export function ScanImage({
 				<MissingImage />
 			) : (
 				<View style={imageSize}>
+					{/* Not a `placeholder`: expo-image caches that on disk whatever `cachePolicy` is. */}
+					{imagePath && (
+						<Image {...sharedImageProps} source={{ uri: documentFiles.getUri(entry.thumbPath) }} />
+					)}
 					<Image
+						{...sharedImageProps}
 						source={{ uri: documentFiles.getUri(path) }}
-						placeholder={imagePath ? { uri: documentFiles.getUri(entry.thumbPath) } : null}
-						placeholderContentFit="fill"
-						contentFit="fill"
-						// The default disk cache would keep a copy of a deleted scan.
-						cachePolicy="memory"
 						// The full image can be zoomed, so it must not be decoded at the view's size.
 						allowDownscaling={!imagePath}
-						recyclingKey={entry.id}
-						accessibilityLabel=""
 						onError={handleError}
-						style={StyleSheet.absoluteFill}
 					/>
 					{boxes.map((box) => (
 						<View
