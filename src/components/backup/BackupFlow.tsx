@@ -5,6 +5,7 @@ import { BackupError } from "@/domain/backup/backupError";
 import type { BackupFile } from "@/services/backup/backupService";
 import { useServices, useSettings } from "@/stores/appContext";
 import { Button } from "../ui/Button";
+import { useConfirmation } from "../ui/OverlayProvider";
 import { Sheet } from "../ui/Sheet";
 import { BackupOutcome } from "./BackupOutcome";
 import { FailureNotice } from "./notices";
@@ -16,12 +17,27 @@ export function BackupFlow({ onClose }: { onClose: () => void }): ReactElement {
 	const { t } = useTranslation();
 	const { backup } = useServices();
 	const recordBackup = useSettings((settings) => settings.recordBackup);
+	const requestConfirmation = useConfirmation();
 	const [isShared, setIsShared] = useState(false);
 
+	/** Resolves to whether `file` was saved. Android often cannot tell, so the user is asked. */
+	async function saveBackup(file: BackupFile): Promise<boolean> {
+		const outcome = await backup.shareBackup(file);
+		if (outcome !== "unknown") return outcome === "shared";
+		const isSaved = await requestConfirmation({
+			title: t("backup.create.confirmSavedTitle"),
+			message: t("backup.create.confirmSavedMessage"),
+			confirmLabel: t("backup.create.confirmSaved"),
+			cancelLabel: t("backup.create.notSavedYet"),
+		});
+		if (isSaved) await backup.markBackedUp(file);
+		return isSaved;
+	}
+
 	const sharing = useMutation({
-		mutationFn: (file: BackupFile) => backup.shareBackup(file),
-		onSuccess(outcome, { createdAt }) {
-			if (outcome === "cancelled") return;
+		mutationFn: saveBackup,
+		onSuccess(isSaved, { createdAt }) {
+			if (!isSaved) return;
 			recordBackup(createdAt);
 			setIsShared(true);
 		},
@@ -60,6 +76,7 @@ export function BackupFlow({ onClose }: { onClose: () => void }): ReactElement {
 				<BackupOutcome
 					file={file}
 					isShared={isShared}
+					isSharing={sharing.isPending}
 					onShare={() => sharing.mutate(file)}
 					onClose={onClose}
 				/>

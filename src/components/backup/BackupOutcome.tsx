@@ -13,6 +13,7 @@ import { MissingImagesNotice } from "./notices";
 interface BackupOutcomeProps {
 	file: BackupFile;
 	isShared: boolean;
+	isSharing: boolean;
 	onShare: () => void;
 	onClose: () => void;
 }
@@ -20,6 +21,7 @@ interface BackupOutcomeProps {
 export function BackupOutcome({
 	file,
 	isShared,
+	isSharing,
 	onShare,
 	onClose,
 }: BackupOutcomeProps): ReactElement {
@@ -43,6 +45,7 @@ export function BackupOutcome({
 					variant={isShared ? "secondary" : "primary"}
 					icon={Share}
 					label={t(isShared ? "backup.create.shareAgain" : "backup.create.share")}
+					isBusy={isSharing}
 					onPress={onShare}
 				/>
 			</ActionStack>

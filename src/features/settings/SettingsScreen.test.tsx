@@ -60,6 +60,28 @@ describe("backup", () => {
 		expect(readSettings(archive).lastBackupAt).toBeNull();
 	});
 
+	describe("when the share outcome is unknown", () => {
+		let archive = null;
+
+		beforeEach(async () => {
+			archive = await openSettings("A");
+			archive.adapters.shareSheet.shareFiles = async () => "unknown";
+			await pressControl(/Back up archive/);
+		});
+
+		it("records the backup once the user confirms that it is saved", async () => {
+			await pressControl("Yes, it's saved");
+			await pressControl("Done");
+			expect(await findButton(/Last backup today · no new scans/)).toBeOnTheScreen();
+		});
+
+		it("records no backup when the user has not saved it", async () => {
+			await pressControl("Not yet");
+			await findButton("Save backup");
+			expect(readSettings(archive).lastBackupAt).toBeNull();
+		});
+	});
+
 	it("shares nothing after Cancel", async () => {
 		const { adapters } = await openSettings("A");
 		let finishRead = (_bytes) => {};
