@@ -128,6 +128,15 @@ test.describe("with AI on", () => {
 		expect(fakeAiServer.requests).toHaveLength(1);
 	});
 
+	test("closing an edited to-do asks before discarding it", async ({ page }) => {
+		await getButton(page, "Edit or delete Ship export").click();
+		await page.getByRole("textbox", { name: "To-do" }).fill("Ship PDF export");
+
+		await getButton(page, "Close").click();
+
+		await expect(page.getByRole("alertdialog")).toContainText("Discard your changes?");
+	});
+
 	test("Copy gives the to-dos as they were ticked, edited and deleted", async ({ page }) => {
 		await page.getByRole("checkbox", { name: "Fix login" }).click();
 		await getButton(page, "Edit or delete Ship export").click();

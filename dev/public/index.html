@@ -22,6 +22,10 @@
 			textarea {
 				outline: none;
 			}
+			/* A phone's multiline field grows with its text. */
+			textarea {
+				field-sizing: content;
+			}
 			/* A phone keeps covered screens laid out, so their lists keep their scroll position. */
 			#root [aria-hidden="true"][style*="display: none"] {
 				/* biome-ignore lint/complexity/noImportantStyles: overrides an inline style. */
@@ -30,7 +34,8 @@
 			}
 			/* Focus must not scroll a sheet's container while the sheet slides in. */
 			[role="dialog"] > div {
-				overflow: clip;
+				/* biome-ignore lint/complexity/noImportantStyles: overrides an inline style. */
+				overflow: clip !important;
 			}
 			.loading {
 				margin: auto;

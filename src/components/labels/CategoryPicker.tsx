@@ -1,3 +1,4 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +7,9 @@ import { useCategories } from "@/stores/archiveQueries";
 import { Chip } from "../ui/Chip";
 import { Section } from "../ui/Section";
 import { CategorySheet } from "./CategorySheet";
+
+/** A longer list would push the fields below the picker out of view. */
+const COLLAPSED_CATEGORY_COUNT = 6;
 
 interface CategoryPickerProps {
 	categoryId: string | null;
@@ -17,6 +21,12 @@ export function CategoryPicker({ categoryId, onChange }: CategoryPickerProps): R
 	const { t } = useTranslation();
 	const categories = useCategories() ?? [];
 	const [isCreating, setIsCreating] = useState(false);
+	const [isExpanded, setIsExpanded] = useState(false);
+	// The chip that expands the list takes as much room as one category.
+	const isCollapsed = !isExpanded && categories.length > COLLAPSED_CATEGORY_COUNT + 1;
+	const visibleCategories = categories.filter(
+		({ id }, index) => !isCollapsed || index < COLLAPSED_CATEGORY_COUNT || id === categoryId,
+	);
 
 	function startCreating(): void {
 		Keyboard.dismiss();
@@ -26,7 +36,7 @@ export function CategoryPicker({ categoryId, onChange }: CategoryPickerProps): R
 	return (
 		<Section label={t("labels.category")}>
 			<View style={styles.chips}>
-				{categories.map(({ id, name, colour }) => (
+				{visibleCategories.map(({ id, name, colour }) => (
 					<Chip
 						key={id}
 						role="radio"
@@ -36,6 +46,15 @@ export function CategoryPicker({ categoryId, onChange }: CategoryPickerProps): R
 						onPress={() => onChange(id === categoryId ? null : id)}
 					/>
 				))}
+				{isCollapsed && (
+					<Chip
+						label={t("labels.moreCategories", {
+							count: categories.length - visibleCategories.length,
+						})}
+						trailingIcon={ChevronDown}
+						onPress={() => setIsExpanded(true)}
+					/>
+				)}
 				<Chip
 					label={t(categories.length > 0 ? "labels.newCategoryShort" : "labels.newCategory")}
 					aria-label={t("labels.newCategory")}

@@ -7,10 +7,10 @@ import { CATEGORY_NAME_RULE, validateText } from "@/domain/validation";
 import { getErrorMessage } from "@/i18n/getErrorMessage";
 import { useServices } from "@/stores/appContext";
 import { useCategories } from "@/stores/archiveQueries";
+import { FormSheet, useUnsavedChanges } from "../FormSheet";
 import { Button } from "../ui/Button";
 import { ColorDot } from "../ui/ColorDot";
 import { LabeledInput } from "../ui/LabeledInput";
-import { Sheet } from "../ui/Sheet";
 import { ColourField } from "./ColourField";
 
 interface CategorySheetProps {
@@ -23,13 +23,13 @@ interface CategorySheetProps {
 export function CategorySheet(props: CategorySheetProps): ReactElement {
 	const { t } = useTranslation();
 	return (
-		<Sheet
+		<FormSheet
 			title={t(props.category ? "labels.editCategory" : "labels.newCategory")}
 			isContentDraggable={false}
 			onClose={props.onClose}
 		>
 			<CategoryForm {...props} />
-		</Sheet>
+		</FormSheet>
 	);
 }
 
@@ -50,6 +50,12 @@ function CategoryForm({ category, onCreate, onClose }: CategorySheetProps): Reac
 		meta: { showsOwnError: true },
 	});
 
+	useUnsavedChanges(category ? name !== category.name || colour !== category.colour : name !== "");
+
+	function saveCategory(): void {
+		if (!saving.isPending) saving.mutate();
+	}
+
 	function handleChangeName(text: string): void {
 		setName(text);
 		saving.reset();
@@ -66,14 +72,16 @@ function CategoryForm({ category, onCreate, onClose }: CategorySheetProps): Reac
 				placeholder={t("labels.namePlaceholder")}
 				value={name}
 				errorMessage={isTooLong ? t("validation.categoryNameTooLong") : saveErrorMessage}
+				autoFocus={!category}
 				enterKeyHint="done"
 				onChangeText={handleChangeName}
+				onSubmitEditing={saveCategory}
 			/>
 			<ColourField value={colour} onChange={setColour} />
 			<Button
 				label={t(category ? "common.save" : "labels.createCategory")}
 				isBusy={saving.isPending}
-				onPress={saving.mutate}
+				onPress={saveCategory}
 			/>
 		</>
 	);

@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
 	tag: {
 		maxWidth: "100%",
 		minHeight: SIZES.touchTarget,
+		paddingVertical: 3,
 		flexDirection: "row",
 		alignItems: "center",
 	},

@@ -113,3 +113,27 @@ it("leaves the entry unchanged when the user discards", async () => {
 
 	expect(await screen.findByRole("heading", { name: "Board" })).toBeOnTheScreen();
 });
+
+describe("with many categories", () => {
+	beforeEach(async () => {
+		const { adapters, addEntry } = await openTestArchive();
+		for (const letter of "ABCDEFGHIJ") {
+			await addEntry({ title: `Board ${letter}`, categoryName: `Category ${letter}` });
+		}
+		await renderApp(adapters);
+		await pressControl(/^Board J/);
+		await pressControl("Edit");
+	});
+
+	it("shows the entry's category while the list is collapsed", async () => {
+		await screen.findByRole("button", { name: "3 more" });
+
+		expect(screen.getByRole("radio", { name: "Category J" })).toBeChecked();
+	});
+
+	it("lists the other categories on request", async () => {
+		await pressControl("3 more");
+
+		expect(screen.getByRole("radio", { name: "Category H" })).toBeOnTheScreen();
+	});
+});

@@ -22,6 +22,23 @@ describe("categories", () => {
 		expect(await findButton("Home, No scans")).toBeOnTheScreen();
 	});
 
+	it("creates one from the keyboard", async () => {
+		await pressControl("New category");
+		await typeName("Home");
+		fireEvent(screen.getByLabelText("Name"), "submitEditing");
+
+		expect(await findButton("Home, No scans")).toBeOnTheScreen();
+	});
+
+	it("keeps a typed name when the user declines to discard it", async () => {
+		await pressControl("New category");
+		await typeName("Home");
+		await pressControl("Close");
+		await pressControl("Keep editing");
+
+		expect(await screen.findByDisplayValue("Home")).toBeOnTheScreen();
+	});
+
 	it("renames one", async () => {
 		await pressControl("Options for Études");
 		await pressControl("Rename or recolour");
@@ -75,6 +92,14 @@ describe("tags", () => {
 		await pressControl("Save");
 
 		expect(await findButton("office, 1 scan")).toBeOnTheScreen();
+	});
+
+	it("asks before discarding a typed name", async () => {
+		await pressControl("Rename");
+		await typeName("office");
+		await pressControl("Close");
+
+		expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 	});
 
 	it("offers to merge when the new name exists", async () => {

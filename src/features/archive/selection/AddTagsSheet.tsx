@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { FormSheet, useUnsavedChanges } from "@/components/FormSheet";
 import { TagInput } from "@/components/labels/TagInput";
 import { commitTypedTag, type TagDraft, validateTagDraft } from "@/components/labels/tagDraft";
 import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
 import { getErrorMessage } from "@/i18n/getErrorMessage";
 import { useServices } from "@/stores/appContext";
 import type { BulkSheetProps } from "./bulkSheetProps";
@@ -12,13 +12,13 @@ import type { BulkSheetProps } from "./bulkSheetProps";
 export function AddTagsSheet(props: BulkSheetProps): ReactElement {
 	const { t } = useTranslation();
 	return (
-		<Sheet
+		<FormSheet
 			title={t("archive.addTags")}
 			subtitle={t("common.scanCount", { count: props.entryIds.length })}
 			onClose={props.onClose}
 		>
 			<AddTagsForm {...props} />
-		</Sheet>
+		</FormSheet>
 	);
 }
 
@@ -32,6 +32,8 @@ function AddTagsForm({ entryIds, onFinish }: BulkSheetProps): ReactElement {
 		onSuccess: () => onFinish(t("archive.tagged", { count: entryIds.length })),
 		meta: { showsOwnError: true },
 	});
+
+	useUnsavedChanges(tagNames.length > 0 || draft.typedText !== "");
 
 	function handleChange(nextDraft: TagDraft): void {
 		setDraft(nextDraft);

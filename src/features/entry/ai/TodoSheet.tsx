@@ -3,9 +3,9 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { FormSheet, useUnsavedChanges } from "@/components/FormSheet";
 import { Button } from "@/components/ui/Button";
 import { LabeledInput } from "@/components/ui/LabeledInput";
-import { Sheet } from "@/components/ui/Sheet";
 import type { Todo } from "@/domain/models";
 import { TODO_RULE, validateText } from "@/domain/validation";
 import { useServices } from "@/stores/appContext";
@@ -17,20 +17,14 @@ interface TodoSheetProps {
 
 export function TodoSheet(props: TodoSheetProps): ReactElement {
 	const { t } = useTranslation();
-	const [hasChanges, setHasChanges] = useState(false);
 	return (
-		// Once there is typed text, only Save and Cancel close the sheet: a stray swipe would lose it.
-		<Sheet title={t("ai.editTodo")} isDismissible={!hasChanges} onClose={props.onClose}>
-			<TodoForm {...props} onChange={setHasChanges} />
-		</Sheet>
+		<FormSheet title={t("ai.editTodo")} onClose={props.onClose}>
+			<TodoForm {...props} />
+		</FormSheet>
 	);
 }
 
-interface TodoFormProps extends TodoSheetProps {
-	onChange: (hasChanges: boolean) => void;
-}
-
-function TodoForm({ todo, onChange, onClose }: TodoFormProps): ReactElement {
+function TodoForm({ todo, onClose }: TodoSheetProps): ReactElement {
 	const { t } = useTranslation();
 	const { ai } = useServices();
 	const [text, setText] = useState(todo.text);
@@ -41,10 +35,11 @@ function TodoForm({ todo, onChange, onClose }: TodoFormProps): ReactElement {
 	const deletion = useMutation({ mutationFn: () => ai.deleteTodo(todo.id), onSuccess: onClose });
 	const errorCode = validateText(TODO_RULE, text);
 	const hasChanges = text !== todo.text;
+	useUnsavedChanges(hasChanges);
 
-	function handleChangeText(newText: string): void {
-		setText(newText);
-		onChange(newText !== todo.text);
+	function saveText(): void {
+		if (!hasChanges) onClose();
+		else if (!errorCode) saving.mutate();
 	}
 
 	return (
@@ -56,31 +51,23 @@ function TodoForm({ todo, onChange, onClose }: TodoFormProps): ReactElement {
 				multiline
 				submitBehavior="blurAndSubmit"
 				enterKeyHint="done"
-				onChangeText={handleChangeText}
+				onChangeText={setText}
+				onSubmitEditing={saveText}
 			/>
 			<View style={styles.actions}>
-				{hasChanges ? (
-					<Button
-						label={t("common.cancel")}
-						variant="secondary"
-						onPress={onClose}
-						style={styles.action}
-					/>
-				) : (
-					<Button
-						label={t("common.delete")}
-						variant="danger"
-						icon={Trash}
-						isBusy={deletion.isPending}
-						onPress={deletion.mutate}
-						style={styles.action}
-					/>
-				)}
+				<Button
+					label={t("common.delete")}
+					variant="danger"
+					icon={Trash}
+					isBusy={deletion.isPending}
+					onPress={deletion.mutate}
+					style={styles.action}
+				/>
 				<Button
 					label={t("common.save")}
 					disabled={errorCode !== null}
 					isBusy={saving.isPending}
-					onPress={hasChanges ? saving.mutate : onClose}
+					onPress={saveText}
 					style={styles.action}
 				/>
 			</View>

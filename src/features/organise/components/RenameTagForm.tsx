@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useUnsavedChanges } from "@/components/FormSheet";
 import { Button } from "@/components/ui/Button";
 import { LabeledInput } from "@/components/ui/LabeledInput";
 import type { Tag } from "@/domain/models";
@@ -30,6 +31,8 @@ export function RenameTagForm({
 		mutationFn: () => tags.renameTag(tag.id, name),
 		onSuccess: onRename,
 	});
+
+	useUnsavedChanges(name !== tag.name);
 
 	function saveName(): void {
 		if (errorCode) return;

@@ -4,6 +4,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { FormSheet } from "@/components/FormSheet";
 import { TagChooser } from "@/components/labels/TagChooser";
 import { useConfirmation } from "@/components/ui/OverlayProvider";
 import { Row } from "@/components/ui/Row";
@@ -56,9 +57,9 @@ export function TagOptions({ tag, tags, onClose }: TagOptionsProps): ReactElemen
 
 	if (step === "rename") {
 		return (
-			<Sheet title={t("organise.renameTag")} onClose={onClose}>
+			<FormSheet title={t("organise.renameTag")} onClose={onClose}>
 				<RenameTagForm tag={tag} otherTags={otherTags} onMerge={mergeTag} onRename={onClose} />
-			</Sheet>
+			</FormSheet>
 		);
 	}
 	if (step === "merge") {

@@ -3,6 +3,7 @@ export const labels = {
 	category: "Category",
 	newCategory: "New category",
 	newCategoryShort: "New",
+	moreCategories: "{{count, number}} more",
 	editCategory: "Edit category",
 	createCategory: "Create category",
 	name: "Name",
