@@ -1,4 +1,5 @@
 import { addMonths, format, subMonths } from "date-fns";
+import { getButton } from "./support/entryPage";
 import { expect, test } from "./support/fixtures";
 
 test("acceptance check 1: a fresh install shows the empty state and the camera button", async ({
@@ -85,6 +86,58 @@ test.describe("after a jump to an old month", () => {
 
 		await expect(getHeading(page, new Date())).toBeInViewport();
 	});
+});
+
+test.describe("after a jump to the oldest month", () => {
+	test.beforeEach(async ({ page, openPreview }) => {
+		await openPreview();
+		await page.getByRole("radio", { name: "Work" }).click();
+		await getButton(page, "Jump to month").click();
+		await getButton(page, /^\d{4} /)
+			.last()
+			.click();
+		await expect(getButton(page, /^Roadmap/)).toBeInViewport();
+	});
+
+	test("scrolling up reaches the newest scan", async ({ page }) => {
+		await expect(async () => {
+			await page.mouse.move(200, 400);
+			await page.mouse.wheel(0, -3000);
+			await expect(getButton(page, /^Sprint plan/)).toBeInViewport({ timeout: 1000 });
+		}).toPass({ timeout: 15_000 });
+	});
+
+	test("deleting every filtered scan shows the empty filter state", async ({ page }) => {
+		await getButton(page, "Select").click();
+		await getButton(page, "Select all").click();
+		await getButton(page, "Delete").click();
+		await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
+
+		await expect(page.getByText("No scans here")).toBeVisible();
+	});
+});
+
+test("a tap on the backdrop closes a sheet", async ({ page, openPreview }) => {
+	await openPreview({ boardCount: 2 });
+	await getButton(page, "Tags").click();
+	await getButton(page, "Done").hover();
+
+	await page.touchscreen.tap(200, 70);
+
+	await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("a tap on the backdrop asks before discarding a typed name", async ({ page, openPreview }) => {
+	await openPreview({ boardCount: 2 });
+	await page.getByRole("tab", { name: "Organise" }).click();
+	await getButton(page, "New category").click();
+	await expect(page.getByRole("textbox", { name: "Name" })).toBeFocused();
+	await page.keyboard.type("Garden");
+	await getButton(page, "Create category").hover();
+
+	await page.touchscreen.tap(200, 70);
+
+	await expect(page.getByRole("alertdialog")).toContainText("Discard your changes?");
 });
 
 test("closing a sheet returns to the screen behind it", async ({ page, openPreview }) => {

@@ -1,6 +1,5 @@
+import { getButton } from "../support/entryPage";
 import { expect, test } from "../support/fixtures";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("empty archive", async ({ page, openPreview, captureState }) => {
 	await openPreview({ scenario: "empty" });
@@ -45,6 +44,9 @@ test("search", async ({ page, openPreview, captureState }) => {
 
 	await getButton(page, /^Buy milk/).click();
 	await getButton(page, "Back").click();
+	await searchbox.fill("plumer");
+	await expect(getButton(page, /^Café menu/)).toBeHidden();
+	await captureState("search-close-matches");
 	await searchbox.fill("");
 	await captureState("search-recents");
 
@@ -70,6 +72,8 @@ test("selection", async ({ page, openPreview, captureState }) => {
 	await page.getByRole("textbox", { name: "Add a tag" }).fill("e");
 	await captureState("archive-bulk-tags");
 	await getButton(page, "Close").click();
+	await captureState("archive-bulk-tags-discard");
+	await getButton(page, "Discard").click();
 	await getButton(page, "Delete").click();
 	await captureState("archive-bulk-delete");
 });

@@ -1,6 +1,8 @@
 import { chooseMenuItem, getButton, openEntry, saveNewScan } from "../support/entryPage";
 import { test } from "../support/fixtures";
 
+const KEYBOARD_HEIGHT_FRACTION = 0.4;
+
 test("entry edit of a new scan", async ({ page, openPreview, captureState }) => {
 	await openPreview({ boardCount: 7 });
 	await saveNewScan(page);
@@ -20,6 +22,23 @@ test("entry edit of a new scan", async ({ page, openPreview, captureState }) => 
 	await captureState("entry-edit-invalid-title");
 	await getButton(page, "Close").click();
 	await captureState("entry-edit-discard");
+});
+
+test("entry edit with the keyboard open", async ({ page, openPreview, captureState }) => {
+	await openPreview({ boardCount: 7 });
+	await openEntry(page, "Buy milk");
+	await captureState("entry-detail-done");
+	await getButton(page, "Edit").click();
+	// Chromium shows no keyboard, so the viewport loses the height of one.
+	const { width, height } = page.viewportSize();
+	await page.setViewportSize({
+		width,
+		height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)),
+	});
+	const tagInput = page.getByRole("textbox", { name: "Add a tag" });
+	await tagInput.fill("we");
+	await tagInput.evaluate((input) => input.scrollIntoView({ block: "center" }));
+	await captureState("entry-edit-keyboard");
 });
 
 test("entry being recognised", async ({ page, openPreview, captureState }) => {

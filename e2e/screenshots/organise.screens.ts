@@ -14,10 +14,12 @@ test("categories", async ({ page, captureState }) => {
 	await page.getByRole("button", { name: "Create category" }).click();
 	await captureState("organise-category-duplicate");
 	await page.getByRole("button", { name: "Close" }).click();
+	await page.getByRole("button", { name: "Discard" }).click();
 
 	await page.getByRole("button", { name: "Options for Study" }).click();
 	await captureState("organise-category-options");
 	await page.getByRole("button", { name: "Rename or recolour" }).click();
+	await captureState("organise-category-rename");
 	await page.getByRole("button", { name: "Custom colour" }).click();
 	await captureState("organise-category-recolour");
 	await page.getByRole("button", { name: "Close" }).click();

@@ -28,6 +28,7 @@ function NewestDraftNotice(): ReactElement | null {
 		queryKey: ["drafts"],
 		queryFn: () => drafts.listDrafts(),
 		gcTime: 0,
+		throwOnError: false,
 	});
 	const draft = unsavedDrafts.at(0);
 	if (!draft) return null;

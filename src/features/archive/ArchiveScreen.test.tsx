@@ -117,6 +117,32 @@ describe("selection", () => {
 		expect(await screen.findByText(`${entryCount} selected`)).toBeOnTheScreen();
 	});
 
+	it("offers no Select all among the recently opened entries", async () => {
+		await renderArchive([SHOPPING, SPRINT]);
+		await pressControl(/Sprint/);
+		await pressControl("Back");
+		await typeSearch("");
+
+		fireEvent(await screen.findByRole("button", { name: /Sprint/ }), "longPress");
+
+		await screen.findByText("1 selected");
+		expect(screen.queryByRole("button", { name: "Select all" })).toBeNull();
+	});
+
+	it("shows the tab bar after the last entry is deleted from a search", async () => {
+		await renderArchive([SHOPPING]);
+		await typeSearch("milk");
+		await screen.findByText("1 result");
+		fireEvent(screen.getByRole("button", { name: /Shopping/ }), "longPress");
+
+		await pressControl("Delete");
+		await screen.findByText("Delete this scan?");
+		await pressControl("Delete");
+
+		await screen.findByText("No scans yet.");
+		expect(await screen.findByRole("tab", { name: "Settings" })).toBeOnTheScreen();
+	});
+
 	describe("with one of two entries selected", () => {
 		let archive = null;
 
@@ -145,6 +171,14 @@ describe("selection", () => {
 			expect((await archive.services.entries.getEntry(archive.entries[1].id)).tags).toMatchObject([
 				{ name: "q1" },
 			]);
+		});
+
+		it("asks before closing the tag sheet with a typed tag", async () => {
+			await pressControl("Tag");
+			fireEvent.changeText(await screen.findByLabelText("Add a tag"), "Q1");
+			await pressControl("Close");
+
+			expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 		});
 
 		it("deletes it after confirmation", async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { RestoreFlow } from "@/components/backup/RestoreFlow";
 import { Screen } from "@/components/ui/Screen";
 import { useArchiveView } from "@/stores/appContext";
@@ -14,8 +14,14 @@ import { SelectionHeader } from "./selection/SelectionHeader";
 export function ArchiveScreen(): ReactElement {
 	const isEmpty = useEntryCount() === 0;
 	const selectedIds = useArchiveView((view) => view.selectedIds);
+	const showGrid = useArchiveView((view) => view.showGrid);
 	const [isRestoring, setIsRestoring] = useState(false);
 	useFilterPruning();
+
+	// The empty archive has no control that closes a search, and an open search hides the tab bar.
+	useEffect(() => {
+		if (isEmpty) showGrid();
+	}, [isEmpty, showGrid]);
 
 	return (
 		<Screen>

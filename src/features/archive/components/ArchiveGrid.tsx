@@ -41,6 +41,13 @@ export function ArchiveGrid(): ReactElement {
 		listRef.current?.scrollToOffset({ offset: 0, animated: false });
 	}, [filter]);
 
+	const isEmpty = items?.length === 0;
+
+	// After a month jump, deleting or moving the loaded entries would otherwise leave a blank list.
+	useEffect(() => {
+		if (isEmpty) setMonthCursor(null);
+	}, [isEmpty, setMonthCursor]);
+
 	// Tapping the Archive tab again returns to the newest scan, also after a month jump.
 	useScrollToTop(
 		useRef({
@@ -60,7 +67,7 @@ export function ArchiveGrid(): ReactElement {
 	}
 
 	if (!items) return <GridSkeleton columnCount={columnCount} />;
-	if (items.length === 0 && isFilterActive(filter) && !monthCursor) {
+	if (isEmpty && isFilterActive(filter) && !monthCursor) {
 		return (
 			<View style={[styles.fill, { paddingBottom }]}>
 				<EmptyState

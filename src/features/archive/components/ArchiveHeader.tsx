@@ -13,6 +13,7 @@ import { useArchiveView, useRecents } from "@/stores/appContext";
 import { useEntryCount } from "@/stores/archiveQueries";
 import { SPACING } from "@/theme/tokens";
 import { useArchiveBack } from "../hooks/useArchiveBack";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { FilterBar } from "./FilterBar";
 import { MonthSheet } from "./MonthSheet";
 
@@ -21,6 +22,7 @@ export function ArchiveHeader(): ReactElement {
 	const searchText = useArchiveView((view) => view.searchText);
 	const setSearchText = useArchiveView((view) => view.setSearchText);
 	const recordSearch = useRecents((recents) => recents.recordSearch);
+	const isLargeText = useIsLargeText();
 	const inputRef = useRef<TextInput>(null);
 	const isSearching = searchText !== null;
 
@@ -38,7 +40,7 @@ export function ArchiveHeader(): ReactElement {
 				<View style={styles.searchField}>
 					<SearchInput
 						ref={inputRef}
-						label={t("archive.search")}
+						label={t(isLargeText ? "archive.searchShort" : "archive.search")}
 						value={searchText ?? ""}
 						maxLength={MAX_QUERY_LENGTH}
 						onChangeText={setSearchText}

@@ -13,6 +13,7 @@ import { useArchiveView, useServices } from "@/stores/appContext";
 import { ARCHIVE_KEY } from "@/stores/queryClient";
 import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
 import { RADII } from "@/theme/tokens";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 
 interface MonthSheetProps {
 	/** The start of the month whose heading was tapped. */
@@ -26,6 +27,7 @@ export function MonthSheet({ currentMonth, onClose }: MonthSheetProps): ReactEle
 	const filter = useArchiveView((view) => view.filter);
 	const setMonthCursor = useArchiveView((view) => view.setMonthCursor);
 	const styles = useThemedStyles(themedStyles);
+	const columnCount = useIsLargeText() ? 2 : 3;
 	const { data: months } = useQuery({
 		queryKey: [ARCHIVE_KEY, "months", filter],
 		queryFn: () => browse.listMonths(filter),
@@ -43,7 +45,7 @@ export function MonthSheet({ currentMonth, onClose }: MonthSheetProps): ReactEle
 		const scanCount = t("common.scanCount", { count: month.entryCount });
 		const isCurrent = month.startsAt === currentMonth;
 		return (
-			<View key={month.startsAt} style={styles.cell}>
+			<View key={month.startsAt} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
 				<Touchable
 					aria-label={`${format(month.startsAt, "yyyy MMM")}, ${scanCount}`}
 					onPress={() => jumpToMonth(month)}
@@ -75,7 +77,7 @@ export function MonthSheet({ currentMonth, onClose }: MonthSheetProps): ReactEle
 
 const themedStyles = createThemedStyles(({ colors }) => ({
 	months: { flexDirection: "row", flexWrap: "wrap", margin: -4 },
-	cell: { width: "33.33%", padding: 4 },
+	cell: { padding: 4 },
 	month: {
 		flexGrow: 1,
 		paddingVertical: 11,

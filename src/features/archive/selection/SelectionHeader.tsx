@@ -1,23 +1,51 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { parseSearchTerms } from "@/domain/search/parseSearchTerms";
 import { useArchiveView, useServices } from "@/stores/appContext";
 import { ARCHIVE_KEY } from "@/stores/queryClient";
 import { SPACING } from "@/theme/tokens";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 
-export function SelectionHeader({
-	selectedIds,
-}: {
+/** Below this window width, "25 selected" does not fit on one line beside the button. */
+const MIN_FULL_TITLE_WIDTH = 360;
+
+interface SelectionProps {
 	selectedIds: ReadonlySet<string>;
-}): ReactElement {
+}
+
+export function SelectionHeader({ selectedIds }: SelectionProps): ReactElement {
+	const { t } = useTranslation();
+	const { width } = useWindowDimensions();
+	const isCompact = useIsLargeText() || width < MIN_FULL_TITLE_WIDTH;
+	const searchText = useArchiveView((view) => view.searchText);
+	// A search without terms shows the recent entries, but its query matches the whole archive.
+	const isShowingRecents = searchText !== null && parseSearchTerms(searchText).length === 0;
+	const count = selectedIds.size;
+	const title = t("archive.selectedCount", { count });
+	useAnnouncement(title);
+
+	return (
+		<View style={styles.header}>
+			<TitleHeader
+				title={isCompact ? t("archive.selectedNumber", { count }) : title}
+				subtitle={t(isCompact ? "archive.selected" : "archive.selectHint")}
+			>
+				{!isShowingRecents && <SelectAllButton selectedIds={selectedIds} />}
+			</TitleHeader>
+		</View>
+	);
+}
+
+function SelectAllButton({ selectedIds }: SelectionProps): ReactElement {
 	const { t } = useTranslation();
 	const { search } = useServices();
 	const setSelection = useArchiveView((view) => view.setSelection);
-	// The query cannot change while selecting: this header replaces the search field and the chips.
+	// The query cannot change while selecting: the header replaces the search field and the chips.
 	const query = useArchiveView((view) => view.getQuery)();
 	const { data: listedIds = [] } = useQuery({
 		queryKey: [ARCHIVE_KEY, "entryIds", query],
@@ -25,20 +53,14 @@ export function SelectionHeader({
 		gcTime: 0,
 	});
 	const isAllSelected = listedIds.length > 0 && listedIds.every((id) => selectedIds.has(id));
-	const title = t("archive.selectedCount", { count: selectedIds.size });
-	useAnnouncement(title);
 
 	return (
-		<View style={styles.header}>
-			<TitleHeader title={title} subtitle={t("archive.selectHint")}>
-				<Button
-					label={t(isAllSelected ? "archive.deselectAll" : "archive.selectAll")}
-					variant="pill"
-					disabled={listedIds.length === 0}
-					onPress={() => setSelection(isAllSelected ? [] : listedIds)}
-				/>
-			</TitleHeader>
-		</View>
+		<Button
+			label={t(isAllSelected ? "archive.deselectAll" : "archive.selectAll")}
+			variant="pill"
+			disabled={listedIds.length === 0}
+			onPress={() => setSelection(isAllSelected ? [] : listedIds)}
+		/>
 	);
 }
 

@@ -88,7 +88,9 @@ const styles = StyleSheet.create({
 	},
 	tag: {
 		maxWidth: "100%",
+		minWidth: SIZES.touchTarget,
 		minHeight: SIZES.touchTarget,
+		paddingVertical: 3,
 		flexDirection: "row",
 		alignItems: "center",
 	},

@@ -28,7 +28,7 @@ export function ListStepper({ query, entryId, onStep }: ListStepperProps): React
 			<Divider />
 			<View style={[screenStyles.column, styles.bar]}>
 				<StepButton direction="previous" entryId={position.previousEntryId} onStep={onStep} />
-				<Text variant="label" color="textSecondary" style={styles.position}>
+				<Text variant="metadata" color="textSecondary" style={styles.position}>
 					{t("entry.listPosition", { number: position.index + 1, entryCount: position.entryCount })}
 				</Text>
 				<StepButton direction="next" entryId={position.nextEntryId} onStep={onStep} />
@@ -54,7 +54,7 @@ function StepButton({ direction, entryId, onStep }: StepButtonProps): ReactEleme
 			style={[styles.button, direction === "next" && styles.reversed]}
 		>
 			<Icon icon={direction === "next" ? ChevronRight : ChevronLeft} size={16} />
-			<Text variant="label" numberOfLines={1} style={styles.label}>
+			<Text variant="metadata" numberOfLines={1} style={styles.label}>
 				{label}
 			</Text>
 		</Touchable>

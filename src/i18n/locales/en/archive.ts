@@ -23,6 +23,7 @@ export const archive = {
 	monthHeadingLabel: "{{month}}, jump to another month",
 
 	search: "Search what you wrote",
+	searchShort: "Search",
 	recentSearches: "Recent searches",
 	clearRecentSearches: "Clear recent searches",
 	recentlyOpened: "Recently opened",
@@ -39,6 +40,8 @@ export const archive = {
 
 	select: "Select",
 	selectedCount: "{{count, number}} selected",
+	selectedNumber: "{{count, number}}",
+	selected: "Selected",
 	selectHint: "Tap scans to add them",
 	selectAll: "Select all",
 	deselectAll: "Deselect all",
