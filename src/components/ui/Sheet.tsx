@@ -5,7 +5,15 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
 import X from "lucide-react-native/icons/x";
-import { type PropsWithChildren, type ReactElement, use, useEffect, useId, useRef } from "react";
+import {
+	type PropsWithChildren,
+	type ReactElement,
+	use,
+	useEffect,
+	useId,
+	useRef,
+	useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -61,6 +69,8 @@ function SheetPanel({
 	const isDialogOpen = use(IsDialogOpenContext);
 	const requestConfirmation = useConfirmation();
 	const sheetRef = useRef<BottomSheet>(null);
+	// Until then the backdrop ignores presses: the second tap of a double tap would land on it.
+	const [hasOpened, setHasOpened] = useState(false);
 	const canCloseAtOnce = isDismissible && !hasUnsavedChanges;
 
 	function confirmDiscard(): Promise<boolean> {
@@ -90,8 +100,8 @@ function SheetPanel({
 					accessible={false}
 					accessibilityRole="none"
 					// 0 snaps to the open position. With "none", the library never calls `onPress`.
-					pressBehavior={canCloseAtOnce ? "close" : 0}
-					onPress={canCloseAtOnce ? undefined : dismissSheet}
+					pressBehavior={hasOpened && canCloseAtOnce ? "close" : 0}
+					onPress={hasOpened && !canCloseAtOnce ? dismissSheet : undefined}
 					style={[backdropProps.style, styles.backdrop]}
 				/>
 			</View>
@@ -124,6 +134,7 @@ function SheetPanel({
 				backgroundComponent={SheetBackground}
 				handleComponent={SheetHandle}
 				style={{ marginHorizontal: Math.max(0, (width - SIZES.contentMaxWidth) / 2) }}
+				onChange={() => setHasOpened(true)}
 				onClose={onClose}
 			>
 				<BottomSheetScrollView
