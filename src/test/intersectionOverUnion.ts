@@ -29,7 +29,7 @@ function clipToHalfPlane(polygon: Polygon, start: Point, end: Point): Polygon {
 
 /** `expected` must be convex. Either quad may run in either direction. */
 export function getIntersectionOverUnion(expected: Quad, actual: Quad): number {
-	const clockwise = getSignedArea(expected) > 0 ? expected : [...expected].reverse();
+	const clockwise: Polygon = getSignedArea(expected) > 0 ? expected : [...expected].reverse();
 	const intersection = clockwise.reduce<Polygon>(
 		(polygon, start, index) =>
 			clipToHalfPlane(polygon, start, clockwise[(index + 1) % clockwise.length]),
