@@ -66,10 +66,6 @@ export function createMemoryFileStorage(
 		async importFile(sourceUri, path) {
 			files.set(path, readUri(sourceUri));
 		},
-		async moveFile(sourcePath, targetPath) {
-			files.set(targetPath, getFile(sourcePath));
-			files.delete(sourcePath);
-		},
 		async deletePath(path) {
 			for (const deletedPath of [path, ...listPaths(path)]) files.delete(deletedPath);
 		},

@@ -65,7 +65,7 @@ export function createRestoreService(
 			const path = `${CACHE_DIRECTORIES.restoreStaging}/${createUuid()}.zip`;
 			let reader: FileReader | undefined;
 
-			async function close(): Promise<void> {
+			async function closeBackup(): Promise<void> {
 				// The next start-up deletes whatever is left.
 				await Promise.allSettled([reader?.close(), cacheFiles.deletePath(path)]);
 			}
@@ -80,10 +80,10 @@ export function createRestoreService(
 						recognition.processPendingEntries();
 						return result;
 					},
-					close,
+					close: closeBackup,
 				};
 			} catch (error) {
-				await close();
+				await closeBackup();
 				throw error;
 			}
 		},

@@ -84,7 +84,7 @@ async function createArchive(entries) {
 
 async function searchEveryWord({ services }) {
 	const results = [];
-	for (const text of WORDS) {
+	for (const text of [...WORDS, "😀"]) {
 		const matches = await readAllPages(services.search.findExactMatches, {
 			text,
 			filter: EMPTY_FILTER,
