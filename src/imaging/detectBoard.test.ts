@@ -8,6 +8,9 @@ import { drawImage } from "./skiaImages";
 const { graphics } = nodeRuntime;
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 15 };
 
+const COOL_WHITE = "#dcdcf4";
+const WARM_WHITE = "#e4e2dc";
+
 const createQuad = (...points) => points.map(([x, y]) => ({ x, y }));
 const TILTED = createQuad([0.2, 0.2], [0.83, 0.24], [0.87, 0.82], [0.14, 0.77]);
 const BEYOND_THE_PHOTO = createQuad([-0.02, -0.02], [1.02, -0.02], [1.02, 1.02], [-0.02, 1.02]);
@@ -47,6 +50,30 @@ function drawShadow(canvas) {
 	canvas.drawRect({ x: 200, y: -200, width: 400, height: 600 }, createPaint("rgba(0,0,0,0.35)"));
 }
 
+function drawDarkStrip(canvas) {
+	canvas.drawRect({ x: 8, y: 8, width: BOARD_SIZE.width - 16, height: 36 }, createPaint("#2050a0"));
+}
+
+function drawBanner(canvas) {
+	drawDarkStrip(canvas);
+	for (let x = 30; x < 200; x += 16) canvas.drawCircle(x, 24, 5, createPaint("white", 3));
+}
+
+/** Notches the left and right edges, as the corners of a stack of loose sheets do. */
+function drawRaggedEdges(canvas) {
+	for (let y = 0; y < BOARD_SIZE.height; y += 24) {
+		for (const x of [-4, BOARD_SIZE.width - 4]) {
+			canvas.drawRect({ x, y, width: 8, height: 12 }, createPaint(COOL_WHITE));
+		}
+	}
+}
+
+function drawNearlyWhiteFrame(canvas) {
+	const { width, height } = BOARD_SIZE;
+	const rect = { x: -4.5, y: -4.5, width: width + 9, height: height + 9 };
+	canvas.drawRect(rect, createPaint("#e2e2e2", 9));
+}
+
 describe("detectBoard", () => {
 	it.each([
 		["with no frame", {}],
@@ -62,6 +89,11 @@ describe("detectBoard", () => {
 		[
 			"held by a thumb over a desk of its own colour",
 			{ deskColor: "#ececec", drawOnBoard: drawThinRimAndThumb },
+		],
+		["with a printed banner inside its margin", { drawOnBoard: drawBanner }],
+		[
+			"with ragged edges on a white desk",
+			{ boardColor: COOL_WHITE, deskColor: WARM_WHITE, drawOnBoard: drawRaggedEdges },
 		],
 		["in a dark photo", { boardColor: "#505050", deskColor: "#282018" }],
 		["of a blank board", { isBlank: true }],
@@ -87,6 +119,14 @@ describe("detectBoard", () => {
 			}),
 			PROPERTY_OPTIONS,
 		);
+	});
+
+	it("trims most of a frame that is nearly as white as its board", () => {
+		expect(measureIou({ drawOnBoard: drawNearlyWhiteFrame })).toBeGreaterThan(0.93);
+	});
+
+	it("leaves out a dark strip along an edge that has no letters", () => {
+		expect(detectScene({ drawOnBoard: drawDarkStrip })[0].y).toBeGreaterThan(TILTED[0].y + 0.05);
 	});
 
 	it("returns the corners clockwise from the top-left one", () => {

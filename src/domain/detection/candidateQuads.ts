@@ -30,6 +30,10 @@ function isRatioWithin(first: number, second: number, maxRatio: number): boolean
 	return first <= second * maxRatio && second <= first * maxRatio;
 }
 
+export function getPerimeter({ sides }: CandidateQuad): number {
+	return sides.reduce((sum, { length }) => sum + length, 0);
+}
+
 /** Half the cross product of the diagonals. */
 function getQuadArea(corners: Quad): number {
 	const firstX = corners[2].x - corners[0].x;

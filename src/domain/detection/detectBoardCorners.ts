@@ -24,11 +24,13 @@ export function getDetectionLongEdge({ width, height }: Size): number {
 export function detectBoardCorners(image: PixelImage): Quad | null {
 	const planes = extractColorPlanes(image);
 	const segments = fitSegments(traceEdgeChains(detectEdges(planes)), planes);
-	const sideLines = createSideLines(findCandidateLines(segments), segments, image);
+	const grid = createCellGrid(planes, segments);
+	const sideLines = createSideLines(findCandidateLines(segments), segments, grid, image);
 	const candidates = findCandidateQuads(buildSideGraph(sideLines, image), image);
 	return selectBoard(candidates, {
 		image,
-		grid: createCellGrid(planes, segments),
+		planes,
+		grid,
 		boundaries: findSurfaceBoundaries(segments),
 	});
 }

@@ -1,4 +1,4 @@
-import type { CandidateQuad } from "./candidateQuads";
+import { type CandidateQuad, getPerimeter } from "./candidateQuads";
 import { getSignedDistance, getTurnCosine, type Line, reverseLine } from "./line";
 import { getRampValue } from "./ramp";
 import { CHANCE_LENGTH, type Segment } from "./segments";
@@ -37,10 +37,11 @@ export function findSurfaceBoundaries(segments: readonly Segment[]): SurfaceBoun
 
 /** From 0 to 1: whether `candidate` encloses one surface only, with no frame or desk around it. */
 export function scoreEnclosure(
-	{ sides }: CandidateQuad,
+	candidate: CandidateQuad,
 	boundaries: readonly SurfaceBoundary[],
 ): number {
-	const perimeter = sides.reduce((sum, { length }) => sum + length, 0);
+	const { sides } = candidate;
+	const perimeter = getPerimeter(candidate);
 	const maxFrameWidth = (MAX_FRAME_WIDTH * perimeter) / sides.length;
 	const frameWeights = [0, 0, 0, 0];
 	let otherWeight = 0;

@@ -2,6 +2,7 @@ import type { Quad } from "@/domain/geometry/quad";
 import type { PixelImage } from "@/domain/pixelImage";
 import { type CellGrid, getCellIndex } from "./cellGrid";
 import { BLACK_OFFSET, WHITE_LEVEL } from "./colorPlanes";
+import { getLatticePoints } from "./quadLattice";
 import { getRampValue } from "./ramp";
 import { PLAUSIBLE_LUMINANCE } from "./surfaceStep";
 
@@ -27,24 +28,6 @@ const WRITTEN_FRACTION = 0.1;
 /** Of two similar quads, the one with writing is the one that was photographed. */
 const BLANK_PENALTY = 0.1;
 
-/** The cells under an even lattice over the quad, where it is within the image. */
-function sampleCellIndices(grid: CellGrid, [first, second, third, fourth]: Quad): number[] {
-	const cellIndices: number[] = [];
-	for (let row = 0; row < SAMPLES_PER_AXIS; row++) {
-		const rowFraction = (row + 0.5) / SAMPLES_PER_AXIS;
-		const startX = first.x + (fourth.x - first.x) * rowFraction;
-		const startY = first.y + (fourth.y - first.y) * rowFraction;
-		const spanX = second.x + (third.x - second.x) * rowFraction - startX;
-		const spanY = second.y + (third.y - second.y) * rowFraction - startY;
-		for (let column = 0; column < SAMPLES_PER_AXIS; column++) {
-			const fraction = (column + 0.5) / SAMPLES_PER_AXIS;
-			const cellIndex = getCellIndex(grid, startX + spanX * fraction, startY + spanY * fraction);
-			if (cellIndex >= 0) cellIndices.push(cellIndex);
-		}
-	}
-	return cellIndices;
-}
-
 function getSaturation({ pixels }: PixelImage, pixelIndex: number): number {
 	const red = pixels[4 * pixelIndex];
 	const green = pixels[4 * pixelIndex + 1];
@@ -54,7 +37,9 @@ function getSaturation({ pixels }: PixelImage, pixelIndex: number): number {
 }
 
 export function scoreInterior(image: PixelImage, grid: CellGrid, corners: Quad): InteriorScore {
-	const cellIndices = sampleCellIndices(grid, corners);
+	const cellIndices = getLatticePoints(corners, SAMPLES_PER_AXIS, SAMPLES_PER_AXIS)
+		.map(({ x, y }) => getCellIndex(grid, x, y))
+		.filter((cellIndex) => cellIndex >= 0);
 	const sampleCount = cellIndices.length;
 	if (sampleCount === 0) return { surfaceScore: 0, writingScore: 0 };
 	let luminanceSum = 0;

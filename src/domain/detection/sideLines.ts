@@ -1,7 +1,10 @@
+import { scaleCorners, WHOLE_PHOTO_CORNERS } from "@/domain/geometry/cropCorners";
 import type { Size } from "@/domain/geometry/quad";
+import type { CellGrid } from "./cellGrid";
 import { getSignedDistance, getTurnCosine, type Line, projectOntoLine, reverseLine } from "./line";
 import { getRampValue, interpolate } from "./ramp";
 import { isAlongLine, type Segment } from "./segments";
+import { measureTintSupport } from "./tintSupport";
 
 /** A directed line that may carry a side of the board, which would lie on its right. */
 export interface SideLine extends Line {
@@ -50,10 +53,22 @@ function getSegmentSupport(segment: Segment, side: Line): number {
 }
 
 /** Accumulates support along `line`, so that measuring a side takes constant time. */
-function createSideLine(line: Line, segments: readonly Segment[], maxPosition: number): SideLine {
+function createSideLine(
+	line: Line,
+	segments: readonly Segment[],
+	grid: CellGrid,
+	size: Size,
+): SideLine {
+	const maxPosition = MAX_POSITION_RATIO * Math.hypot(size.width, size.height);
 	const originBin = Math.ceil(maxPosition / BIN_LENGTH);
 	const getBin = (position: number): number => (originBin + position / BIN_LENGTH + 0.5) | 0;
 	const supportSums = new Float32Array(2 * originBin + 1);
+	const imageBins = scaleCorners(WHOLE_PHOTO_CORNERS, size).map((corner) =>
+		getBin(projectOntoLine(line, corner)),
+	);
+	for (let bin = Math.min(...imageBins), lastBin = Math.max(...imageBins); bin <= lastBin; bin++) {
+		supportSums[bin] = measureTintSupport(grid, line, (bin - 0.5 - originBin) * BIN_LENGTH);
+	}
 	for (const segment of segments) {
 		const support = getSegmentSupport(segment, line);
 		const centerPosition =
@@ -90,15 +105,15 @@ function createBorderLines({ width, height }: Size): SideLine[] {
 export function createSideLines(
 	lines: readonly Line[],
 	segments: readonly Segment[],
+	grid: CellGrid,
 	size: Size,
 ): SideLine[] {
-	const maxPosition = MAX_POSITION_RATIO * Math.hypot(size.width, size.height);
 	return lines
 		.flatMap((line) => {
 			const collinear = segments.filter((segment) =>
 				isAlongLine(segment, line, MAX_SUPPORT_DISTANCE),
 			);
-			return [line, reverseLine(line)].map((side) => createSideLine(side, collinear, maxPosition));
+			return [line, reverseLine(line)].map((side) => createSideLine(side, collinear, grid, size));
 		})
 		.concat(createBorderLines(size));
 }

@@ -24,8 +24,8 @@ const PROBE_DISTANCES = [2, 3.5, 5];
 const MAX_SAMPLE_COUNT = 7;
 /** Closer samples would mostly repeat each other. */
 const MIN_SAMPLE_SPACING = 4;
-/** Boards and bleached paper are slightly bluer than white desks and walls. */
-const WHITEST_BLUE_YELLOW = 40;
+/** Boards and bleached paper are bluer than white desks and walls, also under a blue cast. */
+const WHITEST_BLUE_YELLOW = 90;
 /** A level of tint costs this much luminance, so a pale wooden frame is less white than its board. */
 const TINT_COST = 0.9;
 /** A board in shadow is still about this light. */
