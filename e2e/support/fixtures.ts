@@ -1,6 +1,6 @@
 import path from "node:path";
 import { test as baseTest, expect } from "@playwright/test";
-import { findSeriousViolations } from "./accessibility";
+import { findSeriousViolations, findSmallTargets } from "./accessibility";
 import { loadPreview, type OpenPreviewOptions } from "./previewPage";
 
 /** Longer than the app's animations, which run in JavaScript where Playwright cannot end them. */
@@ -10,7 +10,7 @@ interface Fixtures {
 	/** Push a pattern for each console error that the test causes on purpose. Any other fails it. */
 	expectedErrors: RegExp[];
 	openPreview(options?: OpenPreviewOptions): Promise<void>;
-	/** Saves NAME-light.png or NAME-dark.png, and fails the test on a serious accessibility violation. */
+	/** Saves NAME-light.png or NAME-dark.png. Fails on a serious axe violation or a small target. */
 	captureState(name: string): Promise<void>;
 }
 
@@ -40,6 +40,7 @@ export const test = baseTest.extend<Fixtures>({
 			await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
 			await page.screenshot({ path: path.join(outputDirectory, `${name}-${colorScheme}.png`) });
 			expect.soft(await findSeriousViolations(page), `accessibility of "${name}"`).toEqual([]);
+			expect.soft(await findSmallTargets(page), `touch targets of "${name}"`).toEqual([]);
 		}),
 });
 
