@@ -28,6 +28,7 @@ export const TEXT_VARIANTS = {
 	smallStrong: { fontFamily: MEDIUM, fontSize: 14, lineHeight: 19 },
 	caption: { fontFamily: REGULAR, fontSize: 13, lineHeight: 18 },
 	captionStrong: { fontFamily: MEDIUM, fontSize: 13, lineHeight: 18 },
+	cameraLabel: { fontFamily: MEDIUM, fontSize: 13, lineHeight: 18 },
 	barLabel: { fontFamily: MEDIUM, fontSize: 11, lineHeight: 14 },
 	label: {
 		fontFamily: MONO,
@@ -52,10 +53,11 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** Text follows the system's size up to 200%, which is what WCAG 1.4.4 asks for. */
 export const MAX_FONT_SCALE = 2;
 
-/** Variants that are already large, or that sit in a bar of fixed height, grow less. */
+/** Variants that are already large, sit in a bar or would cover the photo grow less. */
 export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
 	screenTitle: 1.3,
 	heading: 1.5,
+	cameraLabel: 1.3,
 	barLabel: 1.2,
 	metadata: 1.4,
 };

@@ -31,11 +31,13 @@ export function RestoreSummary({ result, onClose }: RestoreSummaryProps): ReactE
 						tags: t("organise.tagCount", { count: result.addedTagCount }),
 					})}
 				/>
-				<Row
-					icon={SkipForward}
-					title={t("backup.restore.skipped", { count: result.skippedEntryCount })}
-					subtitle={result.skippedEntryCount > 0 ? t("backup.restore.skippedHint") : undefined}
-				/>
+				{result.skippedEntryCount > 0 && (
+					<Row
+						icon={SkipForward}
+						title={t("backup.restore.skipped", { count: result.skippedEntryCount })}
+						subtitle={t("backup.restore.skippedHint")}
+					/>
+				)}
 			</RowGroup>
 			<MissingImagesNotice
 				entryCount={result.missingImageCount}

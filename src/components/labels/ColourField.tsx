@@ -30,7 +30,8 @@ export function ColourField({ value, onChange }: ColourFieldProps): ReactElement
 			accessory={
 				!isPickerOpen && (
 					<Button
-						label={t("labels.customColour")}
+						label={t("labels.customColourShort")}
+						aria-label={t("labels.customColour")}
 						variant="link"
 						icon={Palette}
 						onPress={() => setIsPickerOpen(true)}

@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ColorName } from "@/theme/tokens";
 import { Card } from "./Card";
 import { type IconComponent, IconTile } from "./Icon";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
+
+/** At the default text size. The actions wrap below rather than make the text narrower. */
+const MIN_CONTENT_WIDTH = 170;
 
 interface NoticeProps extends PropsWithChildren {
 	icon?: IconComponent;
@@ -24,10 +27,11 @@ export function Notice({
 	message,
 	children,
 }: NoticeProps): ReactElement {
+	const flexBasis = MIN_CONTENT_WIDTH * useWindowDimensions().fontScale;
 	useAnnouncement(title);
 	return (
 		<Card role="status" style={styles.card}>
-			<View style={styles.content}>
+			<View style={[styles.content, { flexBasis }]}>
 				{leading ?? (icon && <IconTile icon={icon} color={iconColor} />)}
 				<View style={styles.texts}>
 					<Text variant="bodyStrong">{title}</Text>
@@ -53,7 +57,7 @@ const styles = StyleSheet.create({
 		paddingVertical: 12,
 		paddingHorizontal: 14,
 	},
-	content: { flexGrow: 1, flexBasis: 170, flexDirection: "row", alignItems: "center", gap: 12 },
+	content: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 12 },
 	texts: { flex: 1, gap: 1 },
 	actions: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		columnGap: 12,
 	},
-	title: { flexShrink: 1 },
+	title: { maxWidth: "100%" },
 	// Lines the action's icon up with the card's padding while its touch target stays whole.
 	action: { marginRight: -12 },
 });

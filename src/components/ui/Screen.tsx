@@ -32,6 +32,8 @@ export function Screen({ style, children }: ScreenProps): ReactElement {
 
 export const screenStyles = StyleSheet.create({
 	root: { flex: 1 },
+	/** Fills a `ScrollView`, which then scrolls only when large text overflows it. */
+	scrollContent: { flexGrow: 1 },
 	/** A centred column with the standard gutters and section spacing. */
 	column: {
 		width: "100%",

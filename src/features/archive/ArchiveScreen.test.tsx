@@ -30,6 +30,21 @@ async function typeSearch(text) {
 const waitUntilRemoved = (name) =>
 	waitFor(() => expect(screen.queryByRole("button", { name })).toBeNull());
 
+it("shows the entries when the drafts cannot be listed", async () => {
+	const { adapters, addEntry } = await openTestArchive();
+	await addEntry(SPRINT);
+	const { listFileNames } = adapters.documentFiles;
+	adapters.documentFiles.listFileNames = (directory) =>
+		directory.startsWith("drafts")
+			? Promise.reject(new Error("I/O error"))
+			: listFileNames(directory);
+
+	await renderApp(adapters);
+	await pressControl(/Sprint/);
+
+	expect(await screen.findByRole("button", { name: "Edit" })).toBeOnTheScreen();
+});
+
 describe("search", () => {
 	it("lists only the entries that match", async () => {
 		await renderArchive([SHOPPING, SPRINT]);

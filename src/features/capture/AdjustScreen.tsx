@@ -42,7 +42,7 @@ function AdjustContent({ draftId }: { draftId: string }): ReactElement {
 		return (
 			<>
 				<NavigationHeader title={t("capture.adjust.title")} onExit={navigation.goBack} />
-				<ScrollView contentContainerStyle={styles.failure}>
+				<ScrollView contentContainerStyle={screenStyles.scrollContent}>
 					<EmptyState
 						icon={ImageOff}
 						title={t("capture.adjust.openFailedTitle")}
@@ -110,7 +110,6 @@ function AdjustContent({ draftId }: { draftId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	failure: { flexGrow: 1 },
 	locked: { pointerEvents: "none" },
 	stage: { backgroundColor: CAMERA_COLORS.background },
 	/** With large text or a notice on a small phone, it scrolls rather than hide the photo. */

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
 import { Screen, screenStyles } from "@/components/ui/Screen";
+import { useIsLargeText } from "@/components/ui/useIsLargeText";
 import type { EntryDetail } from "@/domain/models";
 import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
 import { SPACING } from "@/theme/tokens";
@@ -45,6 +46,7 @@ function EntryEditor({ entry, isNewScan }: EntryEditorProps): ReactElement {
 	const navigation = useNavigation();
 	const styles = useThemedStyles(themedStyles);
 	const bottomInset = useSafeAreaInsets().bottom;
+	const isLargeText = useIsLargeText();
 	const form = useEntryForm(entry);
 	const { isSaving, saveAndNavigate } = useFormExit(form);
 	const openDetailAction = isNewScan
@@ -67,7 +69,7 @@ function EntryEditor({ entry, isNewScan }: EntryEditorProps): ReactElement {
 							<Button
 								label={t("entry.scanAnother")}
 								variant="secondary"
-								icon={Camera}
+								icon={isLargeText ? undefined : Camera}
 								disabled={isSaving}
 								onPress={() => saveAndNavigate(StackActions.replace("Capture"))}
 								style={styles.action}

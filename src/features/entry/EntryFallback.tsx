@@ -2,10 +2,11 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import FileX from "lucide-react-native/icons/file-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { NavigationHeader } from "@/components/ui/NavigationHeader";
-import { Screen } from "@/components/ui/Screen";
+import { Screen, screenStyles } from "@/components/ui/Screen";
 
 /** Replaces a screen whose entry is still being read or no longer exists. */
 export function EntryFallback({ isLoading }: { isLoading: boolean }): ReactElement {
@@ -15,16 +16,18 @@ export function EntryFallback({ isLoading }: { isLoading: boolean }): ReactEleme
 	return (
 		<Screen>
 			<NavigationHeader onExit={navigation.goBack} />
-			<EmptyState
-				icon={FileX}
-				title={t("entry.notFoundTitle")}
-				message={t("entry.notFoundMessage")}
-			>
-				<Button
-					label={t("entry.backToArchive")}
-					onPress={() => navigation.dispatch(StackActions.popToTop())}
-				/>
-			</EmptyState>
+			<ScrollView contentContainerStyle={screenStyles.scrollContent}>
+				<EmptyState
+					icon={FileX}
+					title={t("entry.notFoundTitle")}
+					message={t("entry.notFoundMessage")}
+				>
+					<Button
+						label={t("entry.backToArchive")}
+						onPress={() => navigation.dispatch(StackActions.popToTop())}
+					/>
+				</EmptyState>
+			</ScrollView>
 		</Screen>
 	);
 }

@@ -2,9 +2,10 @@ import DatabaseZap from "lucide-react-native/icons/database-zap";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Screen } from "@/components/ui/Screen";
+import { Screen, screenStyles } from "@/components/ui/Screen";
 
 interface FailureScreenProps {
 	kind: "cannotOpen" | "unexpected";
@@ -15,13 +16,15 @@ export function FailureScreen({ kind, onRetry }: FailureScreenProps): ReactEleme
 	const { t } = useTranslation();
 	return (
 		<Screen>
-			<EmptyState
-				icon={kind === "cannotOpen" ? DatabaseZap : TriangleAlert}
-				title={t(`startUp.${kind}Title`)}
-				message={t(`startUp.${kind}Message`)}
-			>
-				<Button label={t("common.tryAgain")} onPress={onRetry} />
-			</EmptyState>
+			<ScrollView contentContainerStyle={screenStyles.scrollContent}>
+				<EmptyState
+					icon={kind === "cannotOpen" ? DatabaseZap : TriangleAlert}
+					title={t(`startUp.${kind}Title`)}
+					message={t(`startUp.${kind}Message`)}
+				>
+					<Button label={t("common.tryAgain")} onPress={onRetry} />
+				</EmptyState>
+			</ScrollView>
 		</Screen>
 	);
 }

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useFloatingBarClearance } from "@/components/ui/FloatingBar";
@@ -69,7 +69,7 @@ export function ArchiveGrid(): ReactElement {
 	if (!items) return <GridSkeleton columnCount={columnCount} />;
 	if (isEmpty && isFilterActive(filter) && !monthCursor) {
 		return (
-			<View style={[styles.fill, { paddingBottom }]}>
+			<ScrollView contentContainerStyle={[styles.fill, { paddingBottom }]}>
 				<EmptyState
 					icon={ListFilter}
 					title={t("archive.emptyFilterTitle")}
@@ -77,7 +77,7 @@ export function ArchiveGrid(): ReactElement {
 				>
 					<Button label={t("archive.showAllScans")} variant="secondary" onPress={showGrid} />
 				</EmptyState>
-			</View>
+			</ScrollView>
 		);
 	}
 	return (
@@ -109,7 +109,7 @@ export function ArchiveGrid(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	fill: { flex: 1 },
+	fill: { flexGrow: 1 },
 	content: { paddingHorizontal: SPACING.gutter - CARD_GAP / 2 },
 	notices: { paddingHorizontal: CARD_GAP / 2 },
 });

@@ -7,13 +7,13 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { TitleHeader } from "@/components/ui/TitleHeader";
+import { useIsLargeText } from "@/components/ui/useIsLargeText";
 import { isFilterActive } from "@/domain/archiveQuery";
 import { MAX_QUERY_LENGTH } from "@/domain/search/parseSearchTerms";
 import { useArchiveView, useRecents } from "@/stores/appContext";
 import { useEntryCount } from "@/stores/archiveQueries";
 import { SPACING } from "@/theme/tokens";
 import { useArchiveBack } from "../hooks/useArchiveBack";
-import { useIsLargeText } from "../hooks/useIsLargeText";
 import { FilterBar } from "./FilterBar";
 import { MonthSheet } from "./MonthSheet";
 

@@ -36,7 +36,12 @@ export function EntryCard({ entry, style, onOpen }: EntryCardProps): ReactElemen
 				{entry.ocrStatus === "pending" ? (
 					<>
 						<Icon icon={ScanText} size={14} color="accentText" />
-						<Text variant="captionStrong" color="accentText">
+						<Text
+							variant="captionStrong"
+							color="accentText"
+							numberOfLines={1}
+							style={styles.status}
+						>
 							{t("common.recognising")}
 						</Text>
 					</>
@@ -53,5 +58,6 @@ export function EntryCard({ entry, style, onOpen }: EntryCardProps): ReactElemen
 const styles = StyleSheet.create({
 	card: { gap: 3, paddingHorizontal: CARD_GAP / 2, paddingTop: 2, paddingBottom: 14 },
 	thumbnail: { marginBottom: 6 },
+	status: { flexShrink: 1 },
 	footer: { flexDirection: "row", alignItems: "center", gap: 4, marginTop: 2 },
 });

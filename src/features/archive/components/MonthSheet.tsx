@@ -8,12 +8,12 @@ import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useIsLargeText } from "@/components/ui/useIsLargeText";
 import type { ArchiveMonth } from "@/domain/archiveQuery";
 import { useArchiveView, useServices } from "@/stores/appContext";
 import { ARCHIVE_KEY } from "@/stores/queryClient";
 import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
 import { RADII } from "@/theme/tokens";
-import { useIsLargeText } from "../hooks/useIsLargeText";
 
 interface MonthSheetProps {
 	/** The start of the month whose heading was tapped. */

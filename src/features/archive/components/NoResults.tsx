@@ -46,4 +46,4 @@ export function NoResults({ query }: { query: ArchiveQuery }): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: 24 } });
+const styles = StyleSheet.create({ content: { paddingVertical: 24 } });

@@ -5,11 +5,11 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { TitleHeader } from "@/components/ui/TitleHeader";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { useIsLargeText } from "@/components/ui/useIsLargeText";
 import { parseSearchTerms } from "@/domain/search/parseSearchTerms";
 import { useArchiveView, useServices } from "@/stores/appContext";
 import { ARCHIVE_KEY } from "@/stores/queryClient";
 import { SPACING } from "@/theme/tokens";
-import { useIsLargeText } from "../hooks/useIsLargeText";
 
 /** Below this window width, "25 selected" does not fit on one line beside the button. */
 const MIN_FULL_TITLE_WIDTH = 360;
@@ -53,10 +53,11 @@ function SelectAllButton({ selectedIds }: SelectionProps): ReactElement {
 		gcTime: 0,
 	});
 	const isAllSelected = listedIds.length > 0 && listedIds.every((id) => selectedIds.has(id));
+	const deselectLabel = t(useIsLargeText() ? "archive.deselectAllShort" : "archive.deselectAll");
 
 	return (
 		<Button
-			label={t(isAllSelected ? "archive.deselectAll" : "archive.selectAll")}
+			label={isAllSelected ? deselectLabel : t("archive.selectAll")}
 			variant="pill"
 			disabled={listedIds.length === 0}
 			onPress={() => setSelection(isAllSelected ? [] : listedIds)}

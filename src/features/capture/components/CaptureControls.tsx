@@ -23,7 +23,7 @@ function SideControl({ icon, label, ...props }: SideControlProps): ReactElement 
 			<View style={[styles.disc, isOn && styles.litDisc]}>
 				<Icon icon={icon} size={22} color={isOn ? "background" : "textPrimary"} />
 			</View>
-			<Text variant="captionStrong" style={styles.label}>
+			<Text variant="cameraLabel" style={styles.label}>
 				{label}
 			</Text>
 		</Touchable>

@@ -53,7 +53,7 @@ export function EnhanceModePicker({
 						</View>
 					</View>
 					<Text
-						variant="captionStrong"
+						variant="cameraLabel"
 						color={mode === selectedMode ? "textPrimary" : "textSecondary"}
 						numberOfLines={1}
 						adjustsFontSizeToFit

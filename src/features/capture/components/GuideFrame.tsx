@@ -42,7 +42,7 @@ export function GuideFrame({ width, height }: Size): ReactElement {
 				/>
 			</Svg>
 			<View style={[styles.caption, { minHeight: top }]}>
-				<Text variant="smallStrong" style={styles.pill}>
+				<Text variant="cameraLabel" style={styles.pill}>
 					{t("capture.guide")}
 				</Text>
 			</View>

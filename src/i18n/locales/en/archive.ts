@@ -45,6 +45,7 @@ export const archive = {
 	selectHint: "Tap scans to add them",
 	selectAll: "Select all",
 	deselectAll: "Deselect all",
+	deselectAllShort: "Deselect",
 	stopSelecting: "Stop selecting",
 	category: "Category",
 	tag: "Tag",

@@ -30,7 +30,7 @@ export const capture = {
 		rotate: "Rotate",
 		wholePhoto: "Whole photo",
 		boardOnly: "Board only",
-		enhanceMode: "Enhance mode",
+		enhanceMode: "Look",
 		saving: "Saving…",
 		retake: "Retake",
 		status: {

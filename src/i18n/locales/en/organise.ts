@@ -10,6 +10,7 @@ export const labels = {
 	namePlaceholder: "Work, Study, Home…",
 	colour: "Colour",
 	customColour: "Custom colour",
+	customColourShort: "Custom",
 	colourNames: ["Blue", "Green", "Orange", "Purple", "Pink", "Teal", "Red", "Grey"],
 	tags: "Tags",
 	tagLimit: "{{tagCount}} / {{maxCount}}",
