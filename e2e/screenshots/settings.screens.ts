@@ -65,7 +65,7 @@ test("backup", async ({ page, openPreview, captureState }) => {
 });
 
 test("backup reminder and full storage", async ({ page, openPreview, captureState }) => {
-	await openPreview({ scenario: "large", boardCount: 24 });
+	await openPreview({ boardCount: 24 });
 	await page.evaluate(() => {
 		window.adapters.cacheFiles.getAvailableBytes = async () => 0;
 	});
