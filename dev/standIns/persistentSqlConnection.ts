@@ -1,7 +1,6 @@
 import type { Sqlite3Static, Database as WasmDatabase } from "@sqlite.org/sqlite-wasm";
 import { clear, createStore, setMany, values } from "idb-keyval";
 import type { SqlConnection } from "@/platform/sqlConnection";
-import { readBlobBytes } from "./browserBlobs";
 import { createWasmSqlConnection } from "./wasmSqlConnection";
 
 /** Defined by the script tag in public/index.html. */
@@ -35,6 +34,13 @@ function saveChangedChunks(bytes: Uint8Array, savedBytes: Uint8Array): Promise<v
 	return setMany(changedChunks, chunkStore);
 }
 
+async function loadSavedBytes(): Promise<Uint8Array> {
+	const chunks = await values<Uint8Array>(chunkStore);
+	const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
+	for (const [index, chunk] of chunks.entries()) bytes.set(chunk, index * CHUNK_SIZE);
+	return bytes;
+}
+
 function deserializeDatabase({ capi, oo1, wasm }: Sqlite3Static, bytes: Uint8Array): WasmDatabase {
 	const database = new oo1.DB(":memory:");
 	if (bytes.length === 0) return database;
@@ -53,7 +59,7 @@ export function deletePersistentDatabase(): Promise<void> {
 /** An in-memory database whose COMMIT resolves once the change is in IndexedDB. */
 export async function openPersistentSqlConnection(): Promise<SqlConnection> {
 	const sqlite = await sqlitePromise;
-	let savedBytes = await readBlobBytes(new Blob(await values(chunkStore)));
+	let savedBytes = await loadSavedBytes();
 	const database = deserializeDatabase(sqlite, savedBytes);
 	const connection = createWasmSqlConnection(database);
 
