@@ -60,12 +60,15 @@ export function createEditMatcher(term: string): EditMatcher | null {
 	const [, hash, letters] = term.match(EDITABLE_TERM) ?? [];
 	if (!letters) return null;
 	const skeleton = createSkeleton(letters);
+	// A shorter word is more than one edit away, and making its skeleton is the costly step.
+	const minWordLength = Math.max(MIN_EDIT_LENGTH, letters.length) - 1;
+	const candidateWords = new RegExp(`${WORD_CHARACTER}{${minWordLength},}`, "g");
 
 	return {
 		keys: listEditKeys(letters),
 		findRanges: (normalizedText) =>
 			findPatternRanges(
-				LONG_WORDS,
+				candidateWords,
 				normalizedText,
 				(word, start) =>
 					normalizedText.endsWith(hash, start) && isOneEditApart(skeleton, createSkeleton(word)),
