@@ -22,8 +22,9 @@ import { createThemedStyles, useThemedStyles } from "@/theme/themeContext";
 import { RADII, SIZES, SPACING } from "@/theme/tokens";
 import { getCoveredViewProps } from "./getCoveredViewProps";
 import { IconButton } from "./IconButton";
-import { IsDialogOpenContext, useConfirmation, useModalRegistration } from "./OverlayProvider";
+import { IsDialogOpenContext, useModalRegistration } from "./OverlayProvider";
 import { Text } from "./Text";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
 import { useHardwareBack } from "./useHardwareBack";
 
 interface SheetProps extends PropsWithChildren {
@@ -67,21 +68,11 @@ function SheetPanel({
 	const insets = useSafeAreaInsets();
 	const { width } = useWindowDimensions();
 	const isDialogOpen = use(IsDialogOpenContext);
-	const requestConfirmation = useConfirmation();
+	const confirmDiscard = useDiscardConfirmation(t("common.discardMessage"));
 	const sheetRef = useRef<BottomSheet>(null);
 	// Until then the backdrop ignores presses: the second tap of a double tap would land on it.
 	const [hasOpened, setHasOpened] = useState(false);
 	const canCloseAtOnce = isDismissible && !hasUnsavedChanges;
-
-	function confirmDiscard(): Promise<boolean> {
-		return requestConfirmation({
-			title: t("common.discardTitle"),
-			message: t("common.discardMessage"),
-			confirmLabel: t("common.discard"),
-			cancelLabel: t("common.keepEditing"),
-			isDestructive: true,
-		});
-	}
 
 	async function dismissSheet(): Promise<void> {
 		if (!isDismissible || (hasUnsavedChanges && !(await confirmDiscard()))) return;

@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { useConfirmation } from "@/components/ui/OverlayProvider";
+import { useDiscardConfirmation } from "@/components/ui/useDiscardConfirmation";
 import type { EntryForm } from "./useEntryForm";
 
 interface FormExit {
@@ -15,7 +15,7 @@ interface FormExit {
 export function useFormExit({ hasChanges, saveChanges }: EntryForm): FormExit {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const requestConfirmation = useConfirmation();
+	const confirmDiscard = useDiscardConfirmation(t("entry.discardMessage"));
 	const saving = useMutation({
 		async mutationFn(action: NavigationAction) {
 			await saveChanges();
@@ -25,14 +25,7 @@ export function useFormExit({ hasChanges, saveChanges }: EntryForm): FormExit {
 	const actionAfterSave = saving.data;
 
 	usePreventRemove(hasChanges && !actionAfterSave, async ({ data }) => {
-		const isConfirmed = await requestConfirmation({
-			title: t("common.discardTitle"),
-			message: t("entry.discardMessage"),
-			confirmLabel: t("common.discard"),
-			cancelLabel: t("common.keepEditing"),
-			isDestructive: true,
-		});
-		if (isConfirmed) navigation.dispatch(data.action);
+		if (await confirmDiscard()) navigation.dispatch(data.action);
 	});
 
 	// An effect rather than `onSuccess`: the guard above is only lifted by the next render.
